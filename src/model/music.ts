@@ -6,3 +6,19 @@ export interface ImportedTrack {
   readonly durationMs: number;
   readonly followsGear: boolean;
 }
+
+/** The ids are stored in the settings, so they are part of the data format. */
+export const BUILT_IN_TRACKS = [
+  { id: 'lantern', title: 'Lantern' },
+  { id: 'carousel', title: 'Carousel' },
+  { id: 'orbit', title: 'Orbit' },
+  { id: 'firefly', title: 'Firefly' },
+] as const;
+export type BuiltInTrackId = (typeof BUILT_IN_TRACKS)[number]['id'];
+
+/** Eight bars of 4/4 at 120 BPM. */
+export const BUILT_IN_TRACK_DURATION_MS = 16_000;
+
+/** An imported file must be smaller than this. */
+export const MUSIC_FILE_LIMIT_MB = 50;
+export const MUSIC_FILE_LIMIT_BYTE_COUNT = MUSIC_FILE_LIMIT_MB * 1_000_000;
