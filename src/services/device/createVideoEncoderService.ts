@@ -15,7 +15,7 @@ export function createVideoEncoderService(): VideoEncoderService {
 
       const cancelJob = (): void => void VideoEncoder.cancel(outputUri);
       signal.addEventListener('abort', cancelJob);
-      const subscription = VideoEncoder.addListener('onProgress', (event) => {
+      const subscription = VideoEncoder.addListener('onEncodeProgress', (event) => {
         if (event.outputUri === outputUri) options.onProgress(event.fraction);
       });
 
