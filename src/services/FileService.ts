@@ -18,3 +18,7 @@ export interface FileService {
   /** Resolves to null if the platform does not report it. */
   getAvailableByteCount(): Promise<number | null>;
 }
+
+export function createDiskFullError(message: string, cause?: unknown): Error {
+  return Object.assign(new Error(message, { cause }), { code: 'ENOSPC' });
+}

@@ -1,4 +1,5 @@
 export interface PickedDocument {
+  /** Readable until the app exits. It can be a `content://` URI of the user's original. */
   readonly uri: string;
   /** Null if the provider reports no name. */
   readonly name: string | null;
@@ -11,8 +12,10 @@ export interface DocumentPickerService {
   pickDocument(mimeTypes: readonly string[]): Promise<PickedDocument | null>;
 }
 
+export type HapticKind = 'selection' | 'impact' | 'success';
+
 export interface HapticsService {
-  playHaptic(kind: 'selection' | 'impact' | 'success'): void;
+  playHaptic(kind: HapticKind): void;
 }
 
 export interface KeepAwakeService {
@@ -43,6 +46,8 @@ export interface SplashScreenService {
   hide(): void;
 }
 
+export type ToastKind = 'success' | 'error' | 'info';
+
 export interface ToastService {
-  showToast(kind: 'success' | 'error' | 'info', message: string): void;
+  showToast(kind: ToastKind, message: string): void;
 }

@@ -1,0 +1,29 @@
+import { Toaster } from 'burnt/web';
+import { registerRootComponent } from 'expo';
+import type { ComponentType, ReactElement } from 'react';
+import { AppRegistry } from 'react-native';
+
+import type { Services } from '../src/services/Services';
+import { PreviewControls } from './PreviewControls';
+import { createPreviewServices } from './services/createPreviewServices';
+
+/** Renders the app in `#root`, and the parts that stand in for the system in a root below it. */
+export function startPreview(createApp: (services: Services) => ComponentType): void {
+  const services = createPreviewServices();
+  const hasControls = new URLSearchParams(location.search).has('controls');
+
+  function SystemRoot(): ReactElement {
+    return (
+      <>
+        <Toaster position="top-center" theme="system" />
+        {hasControls && <PreviewControls services={services} />}
+      </>
+    );
+  }
+
+  const systemElement = document.body.appendChild(document.createElement('div'));
+  AppRegistry.registerComponent('SystemRoot', () => SystemRoot);
+  // react-native-web takes an element where React Native takes a numeric tag.
+  AppRegistry.runApplication('SystemRoot', { rootTag: systemElement as never, initialProps: {} });
+  registerRootComponent(createApp(services));
+}
