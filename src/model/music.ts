@@ -22,3 +22,18 @@ export const BUILT_IN_TRACK_DURATION_MS = 16_000;
 /** An imported file must be smaller than this. */
 export const MUSIC_FILE_LIMIT_MB = 50;
 export const MUSIC_FILE_LIMIT_BYTE_COUNT = MUSIC_FILE_LIMIT_MB * 1_000_000;
+
+const FALLBACK_TITLE = 'My music';
+const AUDIO_EXTENSION_PATTERN = /\.(aac|aiff?|caf|flac|m4[ab]|mp[34]|og[ag]|opus|wave?)$/i;
+
+/** Returns `fileName` without its extension, numbered if it occurs in `existingTitles`. */
+export function createTrackTitle(
+  fileName: string | null,
+  existingTitles: readonly string[],
+): string {
+  const baseTitle = fileName?.trim().replace(AUDIO_EXTENSION_PATTERN, '').trim() || FALLBACK_TITLE;
+  let title = baseTitle;
+  for (let suffix = 2; existingTitles.includes(title); suffix += 1)
+    title = `${baseTitle} ${suffix}`;
+  return title;
+}
