@@ -1,9 +1,8 @@
 import { open, type SQLBatchTuple } from '@op-engineering/op-sqlite';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 import type { DatabaseService, SqlStatement } from '../DatabaseService';
 
-// Without a location, op-sqlite uses Library on iOS and the databases directory on Android.
 const DATABASE_NAME = 'spin-art.sqlite';
 // The main file is last: an interrupted rename must not leave its log beside a new database.
 const FILE_SUFFIXES = ['-shm', '-wal', ''];
@@ -13,12 +12,11 @@ function convertToBatchTuple({ sql, parameters = [] }: SqlStatement): SQLBatchTu
 }
 
 export function createDatabaseService(): DatabaseService {
-  let databasePath: string | null = null;
-
   return {
     async open() {
-      const database = open({ name: DATABASE_NAME });
-      databasePath = database.getDbPath();
+      // op-sqlite takes a path, not a URI.
+      const location = decodeURIComponent(Paths.document.uri.replace('file://', ''));
+      const database = open({ name: DATABASE_NAME, location });
       return {
         execute: async (sql, parameters = []) =>
           (await database.execute(sql, [...parameters])).rows,
@@ -33,9 +31,8 @@ export function createDatabaseService(): DatabaseService {
     },
 
     async archiveFile(archiveName) {
-      if (databasePath === null) throw new Error('archiveFile requires a previous call of open');
       for (const suffix of FILE_SUFFIXES) {
-        const file = new File(`file://${encodeURI(databasePath)}${suffix}`);
+        const file = new File(Paths.document, DATABASE_NAME + suffix);
         if (file.exists) file.rename(archiveName + suffix);
       }
     },

@@ -1,0 +1,25 @@
+import type { DatabaseConnection } from '../services/DatabaseService';
+
+/** Resolves to a data URI, or to null if the disc has changed since its thumbnail was stored. */
+export async function loadThumbnail(
+  connection: DatabaseConnection,
+  discId: string,
+): Promise<string | null> {
+  const [row] = await connection.execute(
+    `SELECT dataUri FROM thumbnails JOIN discs ON discs.id = discId
+     WHERE discId = ? AND discUpdatedAtMs = updatedAtMs AND dataUri LIKE 'data:image/%'`,
+    [discId],
+  );
+  return row === undefined ? null : String(row.dataUri);
+}
+
+/** Stores the thumbnail of the disc's current version. */
+export function saveThumbnail(
+  connection: DatabaseConnection,
+  discId: string,
+  dataUri: string,
+): Promise<void> {
+  const sql = `INSERT OR REPLACE INTO thumbnails (discId, discUpdatedAtMs, dataUri)
+    SELECT id, updatedAtMs, ? FROM discs WHERE id = ?`;
+  return connection.executeBatch([{ sql, parameters: [dataUri, discId] }]);
+}
