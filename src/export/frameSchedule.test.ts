@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createFrameSchedule, createGifSchedule } from './frameSchedule';
 
 const sumValues = (values: number[]) => values.reduce((total, value) => total + value, 0);

@@ -1,5 +1,5 @@
 import { Skia, AlphaType, ColorType } from '@shopify/react-native-skia';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { Rgb } from '../../model/colors';
 import { createGifEncoder } from './createGifEncoder';
 
