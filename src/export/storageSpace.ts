@@ -1,4 +1,5 @@
-import type { FileService } from '../services/FileService';
+import { createDiskFullError, type FileService } from '../services/FileService';
+import type { ExportContext } from './ExportJob';
 
 // Left free so that autosave still succeeds after an export.
 const RESERVED_BYTE_COUNT = 5_000_000;
@@ -11,10 +12,18 @@ export async function assertAvailableSpace(
   const availableByteCount = await files.getAvailableByteCount();
   if (availableByteCount === null) return;
   if (availableByteCount >= requiredByteCount + RESERVED_BYTE_COUNT) return;
-  const message = `requiredByteCount ${requiredByteCount} does not fit in availableByteCount ${availableByteCount}`;
-  throw Object.assign(new Error(message), { code: 'ENOSPC' });
+  throw createDiskFullError(
+    `requiredByteCount ${requiredByteCount} does not fit in availableByteCount ${availableByteCount}`,
+  );
 }
 
 export function isOutOfSpaceError(error: unknown): boolean {
   return typeof error === 'object' && error !== null && 'code' in error && error.code === 'ENOSPC';
+}
+
+export async function writeOutputFile(context: ExportContext, bytes: Uint8Array): Promise<void> {
+  const { services, outputUri, signal } = context;
+  await assertAvailableSpace(services.files, bytes.length);
+  signal.throwIfAborted();
+  await services.files.writeBytes(outputUri, bytes);
 }

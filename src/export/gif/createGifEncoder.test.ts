@@ -1,6 +1,7 @@
 import { Skia, AlphaType, ColorType } from '@shopify/react-native-skia';
 import * as fc from 'fast-check';
 import type { Rgb } from '../../model/colors';
+import { createRandom } from '../../model/createRandom';
 import { createGifEncoder } from './createGifEncoder';
 
 const BLACK: Rgb = [0, 0, 0];
@@ -36,8 +37,8 @@ test('noise that overflows the LZW dictionary decodes without loss', () => {
       seed: fc.nat(),
     }),
     ({ sizePx, colorCount, seed }) => {
-      const indexes = fc.sample(fc.nat(colorCount - 1), { seed, numRuns: sizePx * sizePx });
-      const frame = createFrame(sizePx, (index) => colors[indexes[index]]);
+      const getRandom = createRandom(seed);
+      const frame = createFrame(sizePx, () => colors[Math.floor(getRandom() * colorCount)]);
 
       expect(Buffer.compare(roundTripFrame(frame, colors), frame)).toBe(0);
     },
