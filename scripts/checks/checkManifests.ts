@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { AndroidConfig } from 'expo/config-plugins';
+import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import { listAndroidLibraryDirectories } from './readAutolinking';
 
@@ -19,8 +19,9 @@ async function listReleasePermissions(): Promise<string[]> {
     .filter((path) => existsSync(path));
   const permissions = new Set<string>();
   for (const path of [...libraryPaths, MAIN_MANIFEST_PATH, RELEASE_MANIFEST_PATH]) {
-    const { manifest } = await readAndroidManifestAsync(path);
-    for (const { $: attributes } of manifest['uses-permission'] ?? []) {
+    // readAndroidManifestAsync rejects the empty manifest of a library that declares nothing.
+    const document = (await XML.readXMLAsync({ path })) as AndroidConfig.Manifest.AndroidManifest;
+    for (const { $: attributes } of document.manifest['uses-permission'] ?? []) {
       if (attributes['tools:node'] === 'remove') permissions.delete(attributes['android:name']);
       else permissions.add(attributes['android:name']);
     }

@@ -1,4 +1,5 @@
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { SharingService } from '../systemServices';
 
@@ -11,7 +12,8 @@ export function createSharingService(): SharingService {
       if (isSheetOpen) return;
       isSheetOpen = true;
       try {
-        await shareAsync(uri, { mimeType, anchor });
+        // Given a MIME type, iOS appends that type's extension to a file that has another one.
+        await shareAsync(uri, Platform.OS === 'ios' ? { anchor } : { mimeType });
       } finally {
         isSheetOpen = false;
       }
