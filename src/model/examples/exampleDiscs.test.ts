@@ -1,0 +1,18 @@
+import { getDiscContent } from '../../../test/storage/discBuilders';
+import { parseDiscFile } from '../../storage/discFile/parseDiscFile';
+import { serializeDiscFile } from '../../storage/discFile/serializeDiscFile';
+import { EXAMPLE_DISCS } from './exampleDiscs';
+
+describe.each(EXAMPLE_DISCS)('the example for $caption', ({ createDisc }) => {
+  test('passes the validation of a disc file', async () => {
+    const disc = createDisc();
+
+    const parsedDisc = await parseDiscFile(await serializeDiscFile(disc));
+
+    expect(getDiscContent(parsedDisc)).toEqual(getDiscContent(disc));
+  });
+
+  test('is the same drawing every time', () => {
+    expect(getDiscContent(createDisc())).toEqual(getDiscContent(createDisc()));
+  });
+});

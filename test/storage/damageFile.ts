@@ -1,0 +1,19 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import type { FakeDatabaseService } from '../fakes/createFakeDatabaseService';
+
+const PAGE_BYTE_COUNT = 4096;
+
+/** Overwrites the first database page that contains `text`. */
+export function overwritePage(database: FakeDatabaseService, text: string) {
+  database.killConnection();
+  const bytes = readFileSync(database.filePath);
+  const offset = bytes.indexOf(text);
+  if (offset < 0) throw new Error(`No page contains the text ${text}`);
+  const pageOffset = offset - (offset % PAGE_BYTE_COUNT);
+  writeFileSync(database.filePath, bytes.fill(0xff, pageOffset, pageOffset + PAGE_BYTE_COUNT));
+}
+
+export function overwriteHeader(database: FakeDatabaseService) {
+  overwritePage(database, 'SQLite format 3');
+}

@@ -1,0 +1,31 @@
+// The child process of processKill.test.ts. It opens the database at argv[2] and draws until it is
+// killed, on a simulated clock, so that nearly all of its real time is spent inside saves.
+import { writeSync } from 'node:fs';
+import { mock } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
+
+import { createAutosave } from '../../src/storage/createAutosave';
+import { loadWorkspace, saveWorkspace } from '../../src/storage/workspace';
+import { createFakeDatabaseService } from '../fakes/createFakeDatabaseService';
+import { appendStroke, buildGeometry, buildStroke } from './discBuilders';
+
+async function drawUntilKilled(filePath: string, strokeIntervalMs: number) {
+  const loaded = await loadWorkspace(createFakeDatabaseService(filePath));
+  const { workspace } = loaded;
+  let { disc } = loaded;
+  const autosave = createAutosave(async () => {
+    await saveWorkspace(workspace, disc, workspace.storedPreferences.preferences);
+  });
+  mock.timers.enable({ apis: ['setTimeout'] });
+
+  for (;;) {
+    const strokeIndex = disc.layers[0].strokes.length;
+    disc = appendStroke(disc, buildStroke({ id: `${strokeIndex}`, geometry: buildGeometry(40) }));
+    autosave.scheduleSave();
+    writeSync(1, `${strokeIndex + 1}\n`);
+    mock.timers.tick(strokeIntervalMs);
+    await setImmediate();
+  }
+}
+
+drawUntilKilled(process.argv[2], Number(process.argv[3]));
