@@ -1,4 +1,8 @@
-import { createDiskFullError, type FileService } from '../../src/services/FileService';
+import {
+  createDiskFullError,
+  encodeUriPath,
+  type FileService,
+} from '../../src/services/FileService';
 import type { SimulatedConditions } from './SimulatedConditions';
 
 /** One flat directory of the origin private file system; each file is named by its escaped URI. */
@@ -26,8 +30,7 @@ export function createFileService(conditions: SimulatedConditions): FileService 
   }
 
   return {
-    resolveUri: (root, relativePath) =>
-      `file:///${root}/${relativePath.split('/').map(encodeURIComponent).join('/')}`,
+    resolveUri: (root, relativePath) => `file:///${root}/${encodeUriPath(relativePath)}`,
     writeBytes: (uri, bytes) => writeBlob(uri, new Blob([bytes as Uint8Array<ArrayBuffer>])),
     readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
     copyFile: async (sourceUri, destinationUri) =>

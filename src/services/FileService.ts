@@ -22,3 +22,8 @@ export interface FileService {
 export function createDiskFullError(message: string, cause?: unknown): Error {
   return Object.assign(new Error(message, { cause }), { code: 'ENOSPC' });
 }
+
+/** Percent-encodes each segment of `relativePath` for use in a URI. */
+export function encodeUriPath(relativePath: string): string {
+  return relativePath.split('/').map(encodeURIComponent).join('/');
+}

@@ -1,4 +1,8 @@
-import { createDiskFullError, type FileService } from '../../src/services/FileService';
+import {
+  createDiskFullError,
+  encodeUriPath,
+  type FileService,
+} from '../../src/services/FileService';
 
 export interface FakeFileService extends FileService {
   /** Every file, by URI. */
@@ -31,7 +35,7 @@ export function createFakeFileService(): FakeFileService {
     availableByteCount: 8e9,
 
     resolveUri: (root, relativePath) =>
-      `${getContainerUri()}${root}/${relativePath.split('/').map(encodeURIComponent).join('/')}`,
+      `${getContainerUri()}${root}/${encodeUriPath(relativePath)}`,
     async writeBytes(uri, bytes) {
       if (files.isDiskFull) throw createDiskFullError(`No space left for uri ${uri}`);
       bytesByUri.set(uri, new Uint8Array(bytes));

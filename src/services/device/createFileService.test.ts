@@ -15,8 +15,8 @@ afterEach(async () => {
 });
 
 test('resolveUri escapes characters that have a meaning in a URI', () => {
-  expect(files.resolveUri('documents', 'music/#3 100%?.m4a')).toBe(
-    `${Paths.document.uri}music/%233%20100%25%3F.m4a`,
+  expect(files.resolveUri('documents', 'music/#3 [100%]?.m4a')).toBe(
+    `${Paths.document.uri}music/%233%20%5B100%25%5D%3F.m4a`,
   );
 });
 

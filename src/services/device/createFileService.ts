@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { createDiskFullError, type FileService } from '../FileService';
+import { createDiskFullError, encodeUriPath, type FileService } from '../FileService';
 
 /** Android's errno name and text, and the code and English text of NSFileWriteOutOfSpaceError. */
 const DISK_FULL_PATTERN = /ENOSPC|No space left|Code=640|out of space|enough space/i;
@@ -26,8 +26,9 @@ async function writeFile(file: File, byteCount: number, write: () => Promise<voi
 
 export function createFileService(): FileService {
   return {
+    // Paths.join leaves brackets unescaped, and they are invalid in the path of a URI.
     resolveUri: (root, relativePath) =>
-      Paths.join(root === 'documents' ? Paths.document : Paths.cache, relativePath),
+      (root === 'documents' ? Paths.document : Paths.cache).uri + encodeUriPath(relativePath),
 
     async writeBytes(uri, bytes) {
       const file = new File(uri);
