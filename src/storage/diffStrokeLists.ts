@@ -50,6 +50,13 @@ function assignPositions(
   return isAscending ? positions : null;
 }
 
+function countCommonPrefix(previous: readonly Stroke[], next: readonly Stroke[]): number {
+  const maxCount = Math.min(previous.length, next.length);
+  let count = 0;
+  while (count < maxCount && previous[count] === next[count]) count += 1;
+  return count;
+}
+
 /**
  * Compares two versions of a layer's strokes by reference. Inserted strokes get positions between
  * those of their neighbors, so that no other row changes.
@@ -59,9 +66,7 @@ export function diffStrokeLists(
   next: readonly Stroke[],
   positionById: ReadonlyMap<string, number>,
 ): StrokeListDiff {
-  const commonCount = Math.min(previous.length, next.length);
-  let start = 0;
-  while (start < commonCount && previous[start] === next[start]) start += 1;
+  const start = countCommonPrefix(previous, next);
   let previousEnd = previous.length;
   let nextEnd = next.length;
   while (

@@ -30,7 +30,8 @@ function createRowReader(
     const sql = `SELECT * FROM ${table.name} WHERE discId = ? AND id > ? ORDER BY id LIMIT ?`;
     let page: SqlRow[] = [];
     do {
-      page = await connection.execute(sql, [discId, String(page.at(-1)?.id ?? ''), ROWS_PER_PAGE]);
+      const lastId = String(page[page.length - 1]?.id ?? '');
+      page = await connection.execute(sql, [discId, lastId, ROWS_PER_PAGE]);
       for (const rawRow of page) {
         const row = parseRow(table, rawRow, repairs);
         if (row !== null) visitRow(row);
