@@ -95,3 +95,8 @@ export function chooseVisiblePaintIndex(paintIndex: number, turntableIndex: numb
   }
   return isDarkColor(turntableHex) ? PAINT_INDEX_ON_DARK : PAINT_INDEX_ON_LIGHT;
 }
+
+/** White or black, whichever is easier to see on `backgroundHex`. */
+export function getContrastingHex(backgroundHex: string): string {
+  return isDarkColor(backgroundHex) ? '#FFFFFF' : '#17151C';
+}

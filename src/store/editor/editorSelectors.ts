@@ -1,0 +1,114 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+
+import { getActiveLayer } from '../../model/disc';
+import { reorderLayer, transformLayer, updateLayer } from '../../model/layerEdits';
+import type { Drawing } from '../../model/layerEdits';
+import { assertWithinLimits, LimitError } from '../../model/limits';
+import type { LimitName } from '../../model/limits';
+import { applyObjectEdit, getEditedBounds, getSelectedStrokes } from '../../model/objectEdits';
+import type { Disc, Layer, Stroke } from '../../model/records';
+import { createRotation, rotatePoint } from '../../model/transform';
+import type { StudioState } from '../../studio/studioTypes';
+import type { RootState } from '../createStore';
+import type { LayerPanel, Panel } from './editorSlice';
+
+export interface Preview {
+  readonly drawing: Drawing;
+  readonly editedStrokes?: readonly Stroke[];
+  /** Set if the pending values exceed a limit; `drawing` is then unchanged. */
+  readonly limitName?: LimitName;
+}
+
+const createAppSelector = createSelector.withTypes<RootState>();
+// The default memoizer keeps a result for every live argument, and undo keeps 100 drawings alive.
+const LATEST_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };
+
+export function selectDisc(state: RootState): Disc {
+  return state.document.disc;
+}
+
+export function selectActiveLayer(state: RootState): Layer {
+  return getActiveLayer(state.document.disc);
+}
+
+function applyLayerPanel(drawing: Drawing, panel: LayerPanel): Drawing {
+  const { translation, rotationDeg, offsetDeg, targetIndex, discAngleDeg } = panel;
+  const layerId = drawing.activeLayerId;
+  let result = updateLayer(drawing, layerId, () => ({ offsetDeg }));
+  if (translation.x !== 0 || translation.y !== 0 || rotationDeg !== 0) {
+    const { x, y } = rotatePoint(translation, -discAngleDeg - offsetDeg);
+    result = transformLayer(result, layerId, { ...createRotation(rotationDeg), dx: x, dy: y });
+  }
+  return reorderLayer(result, layerId, targetIndex);
+}
+
+function applyPanel(drawing: Drawing, panel: Panel | null): Preview {
+  switch (panel?.kind) {
+    case 'object':
+      return applyObjectEdit(drawing, panel.selection, panel.edit);
+    case 'layer':
+      return { drawing: applyLayerPanel(drawing, panel) };
+    case 'radial': {
+      const { radialCount } = panel;
+      const result = updateLayer(drawing, drawing.activeLayerId, () => ({ radialCount }));
+      assertWithinLimits(result.layers);
+      return { drawing: result };
+    }
+    default:
+      return { drawing };
+  }
+}
+
+/** The drawing as it will be if the user presses Done. */
+export const selectPreview = createAppSelector(
+  [selectDisc, (state) => state.editor.panel],
+  (disc, panel): Preview => {
+    try {
+      return applyPanel(disc, panel);
+    } catch (error) {
+      if (error instanceof LimitError) return { drawing: disc, limitName: error.limitName };
+      throw error;
+    }
+  },
+  LATEST_ONLY,
+);
+
+export const selectSelectedStrokes = createAppSelector(
+  [
+    selectActiveLayer,
+    ({ editor: { panel } }) => (panel?.kind === 'object' ? panel.selection : null),
+  ],
+  (layer, selection): readonly Stroke[] | null => selection && getSelectedStrokes(layer, selection),
+  LATEST_ONLY,
+);
+
+export const selectStudioState = createAppSelector(
+  [
+    selectDisc,
+    selectPreview,
+    selectSelectedStrokes,
+    (state) => state.settings,
+    (state) => state.editor,
+    (state) => state.lifecycle.isForeground,
+  ],
+  (disc, preview, selectedStrokes, settings, editor, isForeground): StudioState => {
+    const { panel, viewport, isStudioVisible } = editor;
+    const isDragMode =
+      panel?.kind === 'object' || panel?.kind === 'layer' || panel?.kind === 'zoom';
+    const isResizing = panel?.kind === 'object' && panel.tool === 'resize';
+    return {
+      disc,
+      drawing: preview.drawing,
+      settings,
+      viewport,
+      gestureMode: isDragMode ? 'drag' : 'paint',
+      isPaused: isDragMode || !isStudioVisible || !isForeground,
+      selectedStrokes: preview.editedStrokes ?? selectedStrokes,
+      resizeBounds:
+        isResizing && selectedStrokes
+          ? getEditedBounds(selectedStrokes, panel.selection, panel.edit)
+          : null,
+    };
+  },
+  LATEST_ONLY,
+);

@@ -1,0 +1,5 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const playbackSlice = createSlice({ name: 'playback', initialState: {}, reducers: {} });
+
+export const playbackReducer = playbackSlice.reducer;

@@ -1,0 +1,5 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const recordingSlice = createSlice({ name: 'recording', initialState: {}, reducers: {} });
+
+export const recordingReducer = recordingSlice.reducer;

@@ -1,0 +1,18 @@
+import { createSlice } from '@reduxjs/toolkit';
+import type { PayloadAction } from '@reduxjs/toolkit';
+
+import { DEFAULT_SETTINGS } from '../model/settings';
+import type { Settings } from '../model/settings';
+
+const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    settingsChanged(state, action: PayloadAction<Partial<Settings>>) {
+      Object.assign(state, action.payload);
+    },
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;
+export const settingsReducer = settingsSlice.reducer;

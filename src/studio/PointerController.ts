@@ -1,0 +1,153 @@
+import { INITIAL_GESTURE_STATE } from '../gestures/gestureTypes';
+import type { GestureCommand, GestureInput } from '../gestures/gestureTypes';
+import { reduceGesture } from '../gestures/reduceGesture';
+import { getActiveLayer } from '../model/disc';
+import { findStrokeAt } from '../model/findStrokeAt';
+import type { StrokeHit } from '../model/findStrokeAt';
+import { getPointCapacity } from '../model/limits';
+import type { PointCapacity } from '../model/limits';
+import type { Point } from '../model/records';
+import { rotatePoint } from '../model/transform';
+import { convertToViewPoint, getViewScale } from '../model/viewport';
+import { LiveStroke } from './LiveStroke';
+import type { StudioEvent, StudioState } from './studioTypes';
+import type { Turntable } from './Turntable';
+
+const HIT_TOLERANCE = 18;
+/** Strokes end this many points before a limit, which leaves room for their last curve. */
+const RESERVED_POINT_COUNT = 256;
+
+export interface PointerHost {
+  readonly turntable: Turntable;
+  getState(): StudioState;
+  emitEvent(event: StudioEvent): void;
+  onStrokeFinished(stroke: LiveStroke): void;
+}
+
+/** Carries out what `reduceGesture` decides, and holds the strokes in progress. */
+export class PointerController {
+  private gestureState = INITIAL_GESTURE_STATE;
+  private readonly strokes = new Map<number, LiveStroke>();
+  private capacity: PointCapacity | null = null;
+  private paintRadius = 1;
+
+  constructor(private readonly host: PointerHost) {}
+
+  getLiveStrokes(): LiveStroke[] {
+    return [...this.strokes.values()];
+  }
+
+  hasPointers(): boolean {
+    return this.gestureState.pointers.length > 0;
+  }
+
+  /** In screen pt. */
+  setPaintRadius(paintRadius: number): void {
+    this.paintRadius = paintRadius;
+  }
+
+  handleInput(input: GestureInput, timestampMs: number): void {
+    const { state, commands } = reduceGesture(this.gestureState, input, {
+      timestampMs,
+      mode: this.host.getState().gestureMode,
+      paintRadius: this.paintRadius,
+      isDiscTurning: this.host.turntable.isTurning(timestampMs),
+      hasObjectAt: (position) => this.findHit(position) !== null,
+    });
+    this.gestureState = state;
+    for (const command of commands) this.runCommand(command);
+    if (input.type === 'frame') {
+      for (const stroke of this.strokes.values()) stroke.sampleIfResting(timestampMs);
+    }
+    this.finishStrokesAtLimit();
+  }
+
+  /** Lifts every pointer. What was painted stays. */
+  releasePointers(): void {
+    for (const { id } of this.gestureState.pointers) {
+      this.handleInput({ type: 'up', pointerId: id }, performance.now());
+    }
+  }
+
+  private runCommand(command: GestureCommand): void {
+    switch (command.type) {
+      case 'startStroke':
+        return this.startStroke(command.pointerId, command.position);
+      case 'extendStroke':
+        return this.strokes.get(command.pointerId)?.moveTo(this.getViewPoint(command.position));
+      case 'setPressure':
+        return this.strokes.get(command.pointerId)?.setPressure(command.pressure);
+      case 'finishStroke':
+        return this.finishStroke(command.pointerId);
+      case 'discardStroke':
+        return void this.strokes.delete(command.pointerId);
+      case 'rotateDisc':
+        return this.host.turntable.rotateByHand(command.deltaDeg);
+      case 'releaseDisc':
+        this.host.turntable.releaseHand();
+        return this.host.emitEvent({ type: 'discTurnedByHand' });
+      case 'select':
+        return this.host.emitEvent({ type: 'strokePressed', hit: this.findHit(command.position)! });
+      case 'drag':
+        return this.host.emitEvent({
+          type: 'dragged',
+          start: this.getViewPoint(command.start),
+          end: this.getViewPoint(command.end),
+        });
+    }
+  }
+
+  private startStroke(pointerId: number, position: Point): void {
+    this.host.emitEvent({ type: 'strokeStarting' });
+    const { drawing, settings, viewport } = this.host.getState();
+    const layer = getActiveLayer(drawing);
+    // The eraser must keep working on a full disc, since it is how the user makes room.
+    this.capacity =
+      settings.tool === 'eraser'
+        ? null
+        : getPointCapacity(drawing.layers, layer, this.strokes.size + 1);
+    if (this.capacity && this.capacity.pointCount <= RESERVED_POINT_COUNT) {
+      this.host.emitEvent({ type: 'limitReached', limitName: this.capacity.limitName });
+      this.capacity = null;
+      return;
+    }
+    const viewPoint = this.getViewPoint(position);
+    const stroke = new LiveStroke(viewPoint, layer, settings, this.host.turntable, viewport.zoom);
+    this.strokes.set(pointerId, stroke);
+  }
+
+  private finishStroke(pointerId: number): void {
+    const stroke = this.strokes.get(pointerId);
+    if (!stroke) return;
+    this.strokes.delete(pointerId);
+    stroke.finish();
+    if (this.capacity) {
+      const pointCount = this.capacity.pointCount - stroke.getPointCount();
+      this.capacity = { ...this.capacity, pointCount };
+    }
+    if (stroke.getPointCount() > 0) this.host.onStrokeFinished(stroke);
+  }
+
+  private finishStrokesAtLimit(): void {
+    if (!this.capacity || this.strokes.size === 0) return;
+    const { pointCount, limitName } = this.capacity;
+    const livePointCount = this.getLiveStrokes().reduce(
+      (sum, live) => sum + live.getPointCount(),
+      0,
+    );
+    if (livePointCount + RESERVED_POINT_COUNT < pointCount) return;
+    for (const pointerId of [...this.strokes.keys()]) this.finishStroke(pointerId);
+    this.host.emitEvent({ type: 'limitReached', limitName });
+  }
+
+  private getViewPoint(position: Point): Point {
+    return convertToViewPoint(position, this.host.getState().viewport, this.paintRadius);
+  }
+
+  private findHit(position: Point): StrokeHit | null {
+    const { drawing, viewport } = this.host.getState();
+    const discPoint = rotatePoint(this.getViewPoint(position), -this.host.turntable.getAngleDeg());
+    const tolerancePt = HIT_TOLERANCE / getViewScale(viewport, this.paintRadius);
+    return findStrokeAt(getActiveLayer(drawing), discPoint, tolerancePt);
+  }
+}
