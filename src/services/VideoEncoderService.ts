@@ -48,7 +48,7 @@ export function createVideoEncoderError(code: VideoEncoderErrorCode, message: st
   return Object.assign(new Error(message), { code });
 }
 
-export function countVideoFrames(frames: readonly VideoFrame[]): number {
+export function countVideoFrames(frames: readonly Pick<VideoFrame, 'repeatCount'>[]): number {
   return frames.reduce((frameCount, frame) => frameCount + frame.repeatCount, 0);
 }
 
