@@ -9,7 +9,9 @@ const THUMBNAIL_SIZE_PX = 448;
 const JPEG_QUALITY = 88;
 
 /** Resolves to the data URI of an opaque square picture of the disc at angle 0. */
-export async function renderThumbnail(disc: Disc): Promise<string> {
+export async function renderThumbnail(
+  disc: Pick<Disc, 'layers' | 'turntableColorIndex'>,
+): Promise<string> {
   const paintImage = await renderLayers(disc.layers, THUMBNAIL_SIZE_PX);
   const surface = createDiscSurface(THUMBNAIL_SIZE_PX);
   const canvas = surface.getCanvas();

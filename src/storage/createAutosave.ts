@@ -7,6 +7,7 @@ export interface Autosave {
   scheduleSave(): void;
   /** Settles with a write that starts after this call. */
   saveNow(): Promise<void>;
+  clearTimer(): void;
 }
 
 /** Calls `writeChanges`, never concurrently, and calls it again until it succeeds. */
@@ -37,5 +38,5 @@ export function createAutosave(writeChanges: () => Promise<void>): Autosave {
     return queuedWrite;
   }
 
-  return { scheduleSave: () => startTimer(SAVE_DELAY_MS), saveNow };
+  return { scheduleSave: () => startTimer(SAVE_DELAY_MS), saveNow, clearTimer };
 }

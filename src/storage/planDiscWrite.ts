@@ -77,7 +77,10 @@ export async function insertDisc(
   connection: DatabaseConnection,
   disc: Disc,
   updatedAtMs: number,
-): Promise<void> {
-  const { statements } = await planDiscWrite(createStoredDisc(), disc, updatedAtMs);
-  await connection.executeBatch(statements);
+): Promise<StoredDisc> {
+  const stored = createStoredDisc();
+  const plan = await planDiscWrite(stored, disc, updatedAtMs);
+  await connection.executeBatch(plan.statements);
+  plan.markCommitted();
+  return stored;
 }

@@ -9,7 +9,10 @@ import { loadPreferences, planPreferencesWrite, type Preferences } from './prefe
 import { classifyStorageError } from './storageErrors';
 
 interface Salvage {
-  readonly discs: readonly { disc: Disc; summary: DiscSummary }[];
+  readonly discs: readonly {
+    disc: Disc;
+    summary: Pick<DiscSummary, 'updatedAtMs' | 'deletedAtMs'>;
+  }[];
   readonly preferences?: Preferences;
 }
 
@@ -37,10 +40,22 @@ async function readSalvage(service: DatabaseService): Promise<Salvage> {
 
 /**
  * Archives a damaged file and replaces it with a database of everything that is still readable.
- * No connection may be open. Resolves to the number of recovered discs.
+ * No connection may be open. `openState` is in memory and replaces its stored version.
+ * Resolves to the number of recovered discs.
  */
-export async function rebuildDatabase(service: DatabaseService): Promise<number> {
-  const { discs, preferences } = await readSalvage(service);
+export async function rebuildDatabase(
+  service: DatabaseService,
+  openState?: { disc: Disc; preferences: Preferences },
+): Promise<number> {
+  const salvage = await readSalvage(service);
+  const preferences = openState?.preferences ?? salvage.preferences;
+  const discs = salvage.discs.filter(({ disc }) => disc.id !== openState?.disc.id);
+  if (openState !== undefined) {
+    discs.unshift({
+      disc: openState.disc,
+      summary: { updatedAtMs: Date.now(), deletedAtMs: null },
+    });
+  }
   await service.archiveFile(`damaged-${Date.now()}.sqlite`);
 
   const connection = await openDatabase(service);

@@ -1,4 +1,5 @@
 import type { DatabaseConnection } from '../services/DatabaseService';
+import type { DiscRow } from './tables';
 
 /** Resolves to a data URI, or to null if the disc has changed since its thumbnail was stored. */
 export async function loadThumbnail(
@@ -13,13 +14,13 @@ export async function loadThumbnail(
   return row === undefined ? null : String(row.dataUri);
 }
 
-/** Stores the thumbnail of the disc's current version. */
+/** `version` is the disc that `dataUri` shows. Does nothing if that disc has been purged. */
 export function saveThumbnail(
   connection: DatabaseConnection,
-  discId: string,
+  version: Pick<DiscRow, 'id' | 'updatedAtMs'>,
   dataUri: string,
 ): Promise<void> {
   const sql = `INSERT OR REPLACE INTO thumbnails (discId, discUpdatedAtMs, dataUri)
-    SELECT id, updatedAtMs, ? FROM discs WHERE id = ?`;
-  return connection.executeBatch([{ sql, parameters: [dataUri, discId] }]);
+    SELECT id, ?, ? FROM discs WHERE id = ?`;
+  return connection.executeBatch([{ sql, parameters: [version.updatedAtMs, dataUri, version.id] }]);
 }

@@ -54,18 +54,25 @@ export async function loadWorkspace(
   }
 }
 
+/** True if a load found invalid rows that no save has quarantined yet. */
+export function hasRepairs({ storedDisc, storedPreferences }: Workspace): boolean {
+  return storedDisc.repairs.length + storedPreferences.repairs.length > 0;
+}
+
 /** Writes every difference in one transaction. Calls must not overlap. */
 export async function saveWorkspace(
-  { connection, storedDisc, storedPreferences }: Workspace,
+  workspace: Workspace,
   disc: Disc,
   preferences: Omit<Preferences, 'currentDiscId'>,
-): Promise<{ hasQuarantinedRows: boolean }> {
+): Promise<{ hasInvalidRecords: boolean }> {
+  const { connection, storedDisc, storedPreferences } = workspace;
   const plans = [
     await planDiscWrite(storedDisc, disc, Date.now()),
     planPreferencesWrite(storedPreferences, { ...preferences, currentDiscId: disc.id }),
   ];
   const statements = plans.flatMap((plan) => plan.statements);
+  const hasInvalidRecords = !hasRepairs(workspace) && hasQuarantineStatement(statements);
   if (statements.length > 0) await connection.executeBatch(statements);
   for (const plan of plans) plan.markCommitted();
-  return { hasQuarantinedRows: hasQuarantineStatement(statements) };
+  return { hasInvalidRecords };
 }

@@ -10,6 +10,8 @@ import { editorReducer } from './editor/editorSlice';
 import { exportReducer } from './export/exportSlice';
 import { lifecycleReducer } from './lifecycleSlice';
 import { musicReducer } from './music/musicSlice';
+import { createPersistence, type Persistence } from './persistence/createPersistence';
+import { writeChanges } from './persistence/saveThunks';
 import { sessionReducer } from './persistence/sessionSlice';
 import { playbackReducer } from './playback/playbackSlice';
 import { recordingReducer } from './recording/recordingSlice';
@@ -30,6 +32,7 @@ const rootReducer = combineReducers({
 
 /** The long-lived objects that are not Redux state. Thunks receive it as their third argument. */
 export interface AppContext {
+  readonly persistence: Persistence;
   readonly services: Services;
   readonly studio: Studio;
 }
@@ -45,10 +48,11 @@ export function createStore(
 ): { store: AppStore; context: AppContext } {
   const initialState = rootReducer(undefined, { type: 'init' });
   const context: AppContext = {
+    persistence: createPersistence(() => store.dispatch(writeChanges())),
     services,
     studio: new Studio(selectStudioState(initialState), rasterSizePx),
   };
-  const store = configureStore({
+  const store: AppStore = configureStore({
     reducer: rootReducer,
     // Both checks would walk every stroke on every action, and geometry is in typed arrays.
     middleware: (getDefaultMiddleware) =>

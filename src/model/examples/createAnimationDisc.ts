@@ -105,7 +105,7 @@ export function createAnimationDisc(): Disc {
     getWidthPt: createTaper(6),
     turnDeg: 40,
   });
-  const disc = assembleDisc('Swallows', 'Cream', [
+  const disc = assembleDisc('Cream', [
     { strokes: paintBands() },
     { radialCount: 2 * FRAME_COUNT, strokes: paintBeads() },
     { strokes: paintFlock() },

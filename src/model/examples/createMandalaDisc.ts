@@ -79,7 +79,7 @@ export function createMandalaDisc(): Disc {
     paintSpiralArm('Violet', 8.5, 4.5),
     paintSpiralArm('Blue', 15, 2.4),
   ];
-  return assembleDisc('Night bloom', 'Midnight', [
+  return assembleDisc('Midnight', [
     { radialCount: 16, strokes: spiralArms },
     { radialCount: 8, hMirror: true, strokes: paintPetals() },
     { radialCount: 12, strokes: paintCore() },

@@ -49,7 +49,7 @@ function paintComet(): Stroke[] {
 }
 
 export function createSpinArtDisc(): Disc {
-  return assembleDisc('Supernova', 'Navy', [
+  return assembleDisc('Navy', [
     { radialCount: 9, strokes: paintComet() },
     { strokes: POURS.map(paintPour) },
     { strokes: [paintDot('White', getPolarPoint(0, 0), 12, 'glow')] },

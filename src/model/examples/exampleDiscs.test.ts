@@ -3,9 +3,9 @@ import { parseDiscFile } from '../../storage/discFile/parseDiscFile';
 import { serializeDiscFile } from '../../storage/discFile/serializeDiscFile';
 import { EXAMPLE_DISCS } from './exampleDiscs';
 
-describe.each(EXAMPLE_DISCS)('the example for $caption', ({ createDisc }) => {
+describe.each(EXAMPLE_DISCS)('the example $title', ({ title, createDisc }) => {
   test('passes the validation of a disc file', async () => {
-    const disc = createDisc();
+    const disc = { ...createDisc(), title };
 
     const parsedDisc = await parseDiscFile(await serializeDiscFile(disc));
 

@@ -4,14 +4,15 @@ import { createMandalaDisc } from './createMandalaDisc';
 import { createSpinArtDisc } from './createSpinArtDisc';
 
 export interface ExampleDisc {
+  readonly title: string;
   /** Shown under the title. */
   readonly caption: string;
-  /** Returns a new disc with new ids on each call. */
+  /** Returns an untitled disc with new ids on each call. */
   readonly createDisc: () => Disc;
 }
 
 export const EXAMPLE_DISCS: readonly ExampleDisc[] = [
-  { caption: 'Layers and Radial', createDisc: createMandalaDisc },
-  { caption: 'Fling and Glow', createDisc: createSpinArtDisc },
-  { caption: 'Plays with Strobe', createDisc: createAnimationDisc },
+  { title: 'Night bloom', caption: 'Layers and Radial', createDisc: createMandalaDisc },
+  { title: 'Supernova', caption: 'Fling and Glow', createDisc: createSpinArtDisc },
+  { title: 'Swallows', caption: 'Plays with Strobe', createDisc: createAnimationDisc },
 ];

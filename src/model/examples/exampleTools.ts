@@ -76,12 +76,8 @@ export function paintRing(color: string, radiusPt: number, widthPt: number): Str
 }
 
 /** The bottom layer is active, so that no layer opens as an onion ghost. */
-export function assembleDisc(
-  title: string,
-  turntableColor: string,
-  layerFields: readonly Partial<Layer>[],
-): Disc {
+export function assembleDisc(turntableColor: string, layerFields: readonly Partial<Layer>[]): Disc {
   const layers = layerFields.map((fields) => ({ ...createLayer(), ...fields }));
   const turntableColorIndex = TURNTABLE_COLORS.findIndex(({ name }) => name === turntableColor);
-  return { ...createDisc(title), turntableColorIndex, layers, activeLayerId: layers[0]!.id };
+  return { ...createDisc(''), turntableColorIndex, layers, activeLayerId: layers[0]!.id };
 }
