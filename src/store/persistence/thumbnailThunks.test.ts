@@ -1,0 +1,39 @@
+import { launchStore } from '../../../test/storage/launchStore';
+import { startNewDisc } from './switchThunks';
+import { getThumbnail } from './thumbnailThunks';
+
+test('a closed disc has a stored thumbnail that needs no stroke data', async () => {
+  const app = await launchStore();
+  const discId = app.getDisc().id;
+  app.addStroke();
+  await app.dispatch(startNewDisc());
+  await app.waitForAutosave();
+  const relaunchedApp = await app.relaunch();
+  app.database.query('DROP TABLE strokes');
+
+  expect(await relaunchedApp.dispatch(getThumbnail(discId))).toMatch(/^data:image\/jpeg;base64,./);
+});
+
+test('a thumbnail follows a change of the picture', async () => {
+  const app = await launchStore();
+  await app.waitForAutosave();
+  const emptyUri = await app.dispatch(getThumbnail(app.getDisc().id));
+  app.addStroke();
+  await app.waitForAutosave();
+
+  const paintedUri = await app.dispatch(getThumbnail(app.getDisc().id));
+
+  expect(paintedUri.length).toBeGreaterThan(emptyUri.length);
+});
+
+test('a missing thumbnail is rendered again from the stored disc', async () => {
+  const app = await launchStore();
+  const discId = app.getDisc().id;
+  app.addStroke();
+  await app.dispatch(startNewDisc());
+  await app.waitForAutosave();
+  const storedUri = await app.dispatch(getThumbnail(discId));
+  app.database.query('DELETE FROM thumbnails');
+
+  expect(await app.dispatch(getThumbnail(discId))).toBe(String(storedUri));
+});
