@@ -1,6 +1,8 @@
 import { hasVisiblePaint } from '../../model/disc';
 import { continueMotion } from '../../model/playbackMotion';
+import { getStrobeStepCount } from '../../model/symmetryOrder';
 import type { AppThunk } from '../createStore';
+import { discPropertiesChanged } from '../documentSlice';
 import { getPlaybackAngleDeg, selectIsPlaying } from './playbackSelectors';
 import { motionChanged, playbackRequested, playbackStopped } from './playbackSlice';
 
@@ -26,5 +28,18 @@ export function updateMotion(): AppThunk {
   return (dispatch, getState) => {
     const { playback, settings } = getState();
     dispatch(motionChanged(continueMotion(playback.motion, settings, performance.now())));
+  };
+}
+
+/** Choosing the suggested count makes the disc follow its symmetry again. */
+export function setStrobeStepCount(stepCount: number): AppThunk {
+  return (dispatch, getState) => {
+    const suggestedCount = getStrobeStepCount({
+      ...getState().document.disc,
+      strobeStepCount: null,
+    });
+    dispatch(
+      discPropertiesChanged({ strobeStepCount: stepCount === suggestedCount ? null : stepCount }),
+    );
   };
 }
