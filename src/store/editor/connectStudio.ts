@@ -46,10 +46,12 @@ function handleStudioEvent(event: StudioEvent): AppThunk {
 
 /** Keeps the per-frame runtime and the store in step. Returns a function that disconnects them. */
 export function connectStudio(store: AppStore, { studio }: AppContext): () => void {
-  const unsubscribeFromStore = store.subscribe(() => {
+  const updateStudio = (): void => {
     const state = selectStudioState(store.getState());
     if (state !== studio.getState()) studio.setState(state);
-  });
+  };
+  updateStudio();
+  const unsubscribeFromStore = store.subscribe(updateStudio);
   const unsubscribeFromStudio = studio.events.subscribe((event) =>
     store.dispatch(handleStudioEvent(event)),
   );

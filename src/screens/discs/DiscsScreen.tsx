@@ -1,0 +1,3 @@
+export function DiscsScreen(): null {
+  return null;
+}

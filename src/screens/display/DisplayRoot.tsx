@@ -1,0 +1,3 @@
+export function DisplayRoot(): null {
+  return null;
+}

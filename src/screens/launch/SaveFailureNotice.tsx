@@ -1,0 +1,3 @@
+export function SaveFailureNotice(): null {
+  return null;
+}

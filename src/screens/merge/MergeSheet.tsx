@@ -1,0 +1,3 @@
+export function MergeSheet(): null {
+  return null;
+}

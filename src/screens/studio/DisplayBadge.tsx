@@ -1,0 +1,3 @@
+export function DisplayBadge(): null {
+  return null;
+}

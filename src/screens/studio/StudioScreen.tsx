@@ -1,0 +1,3 @@
+export function StudioScreen(): null {
+  return null;
+}
