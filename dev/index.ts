@@ -3,7 +3,5 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 
 // Skia's web build reads the CanvasKit global on import, so the app is evaluated afterwards.
 void LoadSkiaWeb({ locateFile: () => require('canvaskit-wasm/bin/full/canvaskit.wasm') }).then(() =>
-  (require('./startPreview') as typeof import('./startPreview')).startPreview(
-    require('../src/app/createApp').createApp,
-  ),
+  (require('./startPreview') as typeof import('./startPreview')).startPreview(),
 );

@@ -1,14 +1,14 @@
 import { Toaster } from 'burnt/web';
 import { registerRootComponent } from 'expo';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 
-import type { Services } from '../src/services/Services';
+import { createApp } from '../src/app/createApp';
 import { PreviewControls } from './PreviewControls';
 import { createPreviewServices } from './services/createPreviewServices';
 
 /** Renders the app in `#root`, and the parts that stand in for the system in a root below it. */
-export function startPreview(createApp: (services: Services) => ComponentType): void {
+export function startPreview(): void {
   const services = createPreviewServices();
   const hasControls = new URLSearchParams(location.search).has('controls');
 
