@@ -1,3 +1,5 @@
+import { getStrobeAngleDeg } from '../model/playback';
+
 export type AnimatedFormat = 'mp4' | 'gif';
 
 // 50 fps is GIF's maximum: viewers replace a delay under 2 cs with 10 cs.
@@ -35,8 +37,14 @@ export function getRevolutionFrameCount({ revolutionDurationS, frameRate }: Expo
 }
 
 /** The number of distinct angles that one revolution shows. */
-export function getAngleCount(motion: ExportMotion): number {
+function getAngleCount(motion: ExportMotion): number {
   return motion.strobeStepCount ?? getRevolutionFrameCount(motion);
+}
+
+/** The angle that the exported file shows `timeMs` after its start. */
+export function getShownAngleDeg(motion: ExportMotion, timeMs: number): number {
+  const revolutionFraction = (timeMs / 1000 / motion.revolutionDurationS) % 1;
+  return getStrobeAngleDeg(revolutionFraction * 360, getAngleCount(motion));
 }
 
 /** One revolution at a constant frame rate. The repeat counts sum to its frame count. */

@@ -1,5 +1,6 @@
 import { createDiskFullError, type FileService } from '../services/FileService';
 import type { ExportContext } from './ExportJob';
+import { hasErrorCode } from './hasErrorCode';
 
 // Left free so that autosave still succeeds after an export.
 const RESERVED_BYTE_COUNT = 5_000_000;
@@ -18,7 +19,7 @@ export async function assertAvailableSpace(
 }
 
 export function isOutOfSpaceError(error: unknown): boolean {
-  return typeof error === 'object' && error !== null && 'code' in error && error.code === 'ENOSPC';
+  return hasErrorCode(error, 'ENOSPC');
 }
 
 export async function writeOutputFile(context: ExportContext, bytes: Uint8Array): Promise<void> {

@@ -23,10 +23,9 @@ import {
   CENTER_HOLE_RADIUS_PT,
   getCutRadiusPt,
   getPrintedDiameterMm,
+  getSlitAnglesDeg,
   PAPER_SIZES_PT,
-  SLIT_LENGTH_PT,
-  SLIT_START_RADIUS_PT,
-  SLIT_WIDTH_PT,
+  SLIT_RECT_PT,
   type PaperSize,
 } from './printLayout';
 import { registerPaintForm } from './registerPaintForm';
@@ -84,16 +83,9 @@ function drawCutMarks(page: PDFPage, slitCount: number | null): void {
   const size = getCutRadiusPt(slitCount) + CUT_LINE_GAP_PT;
   page.drawCircle({ x: 0, y: 0, size, ...CUT_LINE, borderDashArray: [4, 3] });
   page.drawCircle({ x: 0, y: 0, size: CENTER_HOLE_RADIUS_PT, ...CUTOUT });
-  if (slitCount === null) return;
-  for (let index = 0; index < slitCount; index += 1) {
-    page.pushOperators(pushGraphicsState(), rotateDegrees((index * 360) / slitCount - 90));
-    page.drawRectangle({
-      x: SLIT_START_RADIUS_PT,
-      y: -SLIT_WIDTH_PT / 2,
-      width: SLIT_LENGTH_PT,
-      height: SLIT_WIDTH_PT,
-      ...CUTOUT,
-    });
+  for (const angleDeg of getSlitAnglesDeg(slitCount)) {
+    page.pushOperators(pushGraphicsState(), rotateDegrees(angleDeg));
+    page.drawRectangle({ ...SLIT_RECT_PT, ...CUTOUT });
     page.pushOperators(popGraphicsState());
   }
 }

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import type { AnimatedFormat } from '../../export/frameSchedule';
+import { VIDEO_DURATIONS_S } from '../../store/export/exportOptions';
+import { selectAnimationPlan } from '../../store/export/exportSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { describeSmooth } from './exportText';
+import { useExportOptions } from './useExportOptions';
+import { VideoSizeControl } from './VideoSizeControl';
+
+const DURATION_OPTIONS = VIDEO_DURATIONS_S.map((value) => ({
+  value,
+  label: value === null ? '1 turn' : `${value} s`,
+}));
+
+export function AnimationOptions({ format }: { readonly format: AnimatedFormat }): ReactElement {
+  const { options, changeOptions, isDisabled } = useExportOptions();
+  const plan = useAppSelector(selectAnimationPlan);
+  // A Strobe GIF has one frame per step at any frame rate.
+  const hasSmooth = plan && !(format === 'gif' && plan.motion.strobeStepCount !== null);
+  return (
+    <>
+      {format === 'mp4' && (
+        <>
+          <VideoSizeControl />
+          <SegmentedControl
+            label="Video length"
+            options={DURATION_OPTIONS}
+            value={options.videoDurationS}
+            onChange={(videoDurationS) => changeOptions({ videoDurationS })}
+            isDisabled={isDisabled}
+          />
+        </>
+      )}
+      {hasSmooth && (
+        <SwitchRow
+          label="Smooth"
+          description={describeSmooth(format, plan)}
+          isOn={plan.isSmooth}
+          onChange={(isSmooth) => changeOptions({ isSmooth })}
+          isDisabled={isDisabled}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { getShownAngleDeg, type ExportMotion } from '../../export/frameSchedule';
+import { selectIsExporting } from '../../store/export/exportSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { DiscCanvas } from '../disc/DiscCanvas';
+import { PrintPreview } from './PrintPreview';
+import { usePreviewSize } from './usePreviewSize';
+
+interface ExportPreviewProps {
+  /** The angle without `motion`. */
+  readonly stillAngleDeg: number;
+  readonly motion?: ExportMotion;
+  readonly hasCutMarks?: boolean;
+}
+
+/** Moves at the export's own frame rate, so it shows any illusion that the file will have. */
+export function ExportPreview({ stillAngleDeg, motion, hasCutMarks }: ExportPreviewProps): ReactElement {
+  const size = usePreviewSize();
+  const isExporting = useAppSelector(selectIsExporting);
+  const isMotionReduced = useReducedMotion();
+  const isAnimating = motion !== undefined && !isMotionReduced;
+  return (
+    <View accessible role="img" aria-label="Export preview">
+      {hasCutMarks ? (
+        <PrintPreview size={size} angleDeg={stillAngleDeg} />
+      ) : (
+        <DiscCanvas
+          size={size}
+          variant="playback"
+          hasRim={false}
+          isAnimating={isAnimating}
+          // The job shares this thread, so the preview would stutter and slow it down.
+          isPaused={isExporting}
+          getAngleDeg={(timestampMs) =>
+            isAnimating ? getShownAngleDeg(motion, timestampMs) : stillAngleDeg
+          }
+        />
+      )}
+    </View>
+  );
+}
