@@ -12,6 +12,7 @@ import { createStore } from '../store/createStore';
 import type { AppContext, AppStore } from '../store/createStore';
 import { connectDisplay } from '../store/display/connectDisplay';
 import { connectStudio } from '../store/editor/connectStudio';
+import { connectExport } from '../store/export/connectExport';
 import { connectPersistence } from '../store/persistence/connectPersistence';
 import { connectPlayback } from '../store/playback/connectPlayback';
 import { connectRecording } from '../store/recording/connectRecording';
@@ -30,6 +31,7 @@ const CONNECTORS = [
   connectPlayback,
   connectRecording,
   connectDisplay,
+  connectExport,
 ];
 
 /** The screen's short side bounds the disc in every orientation, so turning it redraws nothing. */

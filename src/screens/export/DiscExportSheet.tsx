@@ -36,7 +36,13 @@ export function DiscExportSheet({ onClose }: { readonly onClose: () => void }): 
     <Sheet
       title="Export"
       onClose={onClose}
-      preview={<ExportPreview stillAngleDeg={stillAngleDeg} motion={plan?.motion} hasCutMarks={format === 'pdf'} />}
+      preview={
+        <ExportPreview
+          stillAngleDeg={stillAngleDeg}
+          motion={plan?.motion}
+          hasCutMarks={format === 'pdf'}
+        />
+      }
       footer={
         <ExportFooter
           format={format}

@@ -21,7 +21,12 @@ interface ExportFooterProps {
 }
 
 /** The state of the job, and the actions that it allows. */
-export function ExportFooter({ format, summary, onStart, onCancel }: ExportFooterProps): ReactElement {
+export function ExportFooter({
+  format,
+  summary,
+  onStart,
+  onCancel,
+}: ExportFooterProps): ReactElement {
   const styles = useStyles();
   const job = useAppSelector((state) => state.export.job);
   if (job.status === 'done') return <ExportResult file={job.file} isSaved={job.isSaved} />;
@@ -45,7 +50,13 @@ export function ExportFooter({ format, summary, onStart, onCancel }: ExportFoote
       {job.status === 'failed' ? (
         <FailureNotice failure={job.failure} />
       ) : (
-        <AppText variant="footnote" color="textMuted" isCentered numberOfLines={2} aria-live="polite">
+        <AppText
+          variant="footnote"
+          color="textMuted"
+          isCentered
+          numberOfLines={2}
+          aria-live="polite"
+        >
           {job.status === 'cancelled' ? 'Export cancelled. Nothing was saved.' : summary}
         </AppText>
       )}

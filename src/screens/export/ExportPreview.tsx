@@ -17,7 +17,11 @@ interface ExportPreviewProps {
 }
 
 /** Moves at the export's own frame rate, so it shows any illusion that the file will have. */
-export function ExportPreview({ stillAngleDeg, motion, hasCutMarks }: ExportPreviewProps): ReactElement {
+export function ExportPreview({
+  stillAngleDeg,
+  motion,
+  hasCutMarks,
+}: ExportPreviewProps): ReactElement {
   const size = usePreviewSize();
   const isExporting = useAppSelector(selectIsExporting);
   const isMotionReduced = useReducedMotion();

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { useAppContext } from '../../store/hooks';
 import { Dialog } from '../../ui/Dialog';
 
-export function PhotosDeniedDialog({ onDismiss }: { readonly onDismiss: () => void }): ReactElement {
+export function PhotosDeniedDialog({
+  onDismiss,
+}: {
+  readonly onDismiss: () => void;
+}): ReactElement {
   const { photoLibrary, toasts } = useAppContext().services;
 
   function openSettings(): void {

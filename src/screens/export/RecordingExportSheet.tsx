@@ -20,7 +20,10 @@ interface RecordingExportSheetProps {
   readonly onClose: () => void;
 }
 
-export function RecordingExportSheet({ recording, onClose }: RecordingExportSheetProps): ReactElement {
+export function RecordingExportSheet({
+  recording,
+  onClose,
+}: RecordingExportSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { startJob, cancelJob } = useExportJob();

@@ -1,4 +1,9 @@
-import type { ExportContext, ExportFormat, ExportJob, ExportJobResult } from '../../export/ExportJob';
+import type {
+  ExportContext,
+  ExportFormat,
+  ExportJob,
+  ExportJobResult,
+} from '../../export/ExportJob';
 import { exportPng } from '../../export/exportPng';
 import { exportGif } from '../../export/gif/exportGif';
 import { exportMp4 } from '../../export/mp4/exportMp4';

@@ -9,10 +9,7 @@ export type ExportJobState =
   | { readonly status: 'idle' | 'cancelled' }
   | { readonly status: 'running'; readonly percent: number }
   | { readonly status: 'failed'; readonly failure: ExportFailure }
-  | { readonly status: 'done';
-      readonly file: ExportedFile;
-      readonly isSaved: boolean;
-    };
+  | { readonly status: 'done'; readonly file: ExportedFile; readonly isSaved: boolean };
 
 export interface ExportState {
   options: ExportOptions;
@@ -48,10 +45,6 @@ const exportSlice = createSlice({
   },
 });
 
-export const {
-  exportJobChanged,
-  exportOptionsChanged,
-  exportSaved,
-  exportSheetClosed,
-} = exportSlice.actions;
+export const { exportJobChanged, exportOptionsChanged, exportSaved, exportSheetClosed } =
+  exportSlice.actions;
 export const exportReducer = exportSlice.reducer;

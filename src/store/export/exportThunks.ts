@@ -55,7 +55,9 @@ function classifyFailure(error: unknown): ExportFailure {
   return 'unknown';
 }
 
-export function saveToPhotos({ uri }: ExportedFile): AppThunk<Promise<'saved' | 'denied' | 'failed'>> {
+export function saveToPhotos({
+  uri,
+}: ExportedFile): AppThunk<Promise<'saved' | 'denied' | 'failed'>> {
   return async (dispatch, _getState, { services: { photoLibrary, toasts } }) => {
     try {
       const outcome = await photoLibrary.saveFile(uri);
@@ -65,7 +67,10 @@ export function saveToPhotos({ uri }: ExportedFile): AppThunk<Promise<'saved' | 
       }
       return outcome;
     } catch (error) {
-      toasts.showToast('error', isOutOfSpaceError(error) ? 'Not enough space' : 'Could not save to Photos');
+      toasts.showToast(
+        'error',
+        isOutOfSpaceError(error) ? 'Not enough space' : 'Could not save to Photos',
+      );
       return 'failed';
     }
   };
