@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { DeletedDiscsScreen } from '../screens/discs/DeletedDiscsScreen';
 import { DiscsScreen } from '../screens/discs/DiscsScreen';
 import { ExportSheet } from '../screens/export/ExportSheet';
 import { MergeSheet } from '../screens/merge/MergeSheet';
@@ -36,6 +37,11 @@ export function Navigation(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Discs" component={DiscsScreen} options={{ title: 'My discs' }} />
+        <Stack.Screen
+          name="DeletedDiscs"
+          component={DeletedDiscsScreen}
+          options={{ title: 'Recently deleted' }}
+        />
         <Stack.Group screenOptions={{ presentation: 'transparentModal', animation: 'fade' }}>
           <Stack.Screen name="Merge" component={MergeSheet} />
           <Stack.Screen name="Export" component={ExportSheet} />

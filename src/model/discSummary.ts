@@ -8,6 +8,9 @@ export interface DiscSummary extends Pick<Disc, 'id' | 'title' | 'turntableColor
   readonly deletedAtMs: number | null;
 }
 
+/** Identifies one picture of a disc. */
+export type DiscVersion = Pick<DiscSummary, 'id' | 'updatedAtMs'>;
+
 export const RETENTION_DAY_COUNT = 30;
 const MS_PER_DAY = 86_400_000;
 

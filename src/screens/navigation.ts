@@ -7,6 +7,7 @@ export type TabParams = { Studio: undefined; Player: undefined; Settings: undefi
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Discs: undefined;
+  DeletedDiscs: undefined;
   Merge: undefined;
   Export: { source: 'disc' | 'recording' };
 };

@@ -1,15 +1,15 @@
+import type { DiscVersion } from '../model/discSummary';
 import type { DatabaseConnection } from '../services/DatabaseService';
-import type { DiscRow } from './tables';
 
-/** Resolves to a data URI, or to null if the disc has changed since its thumbnail was stored. */
+/** Resolves to a data URI, or to null if the stored thumbnail is missing or older than `version`. */
 export async function loadThumbnail(
   connection: DatabaseConnection,
-  discId: string,
+  version: DiscVersion,
 ): Promise<string | null> {
   const [row] = await connection.execute(
-    `SELECT dataUri FROM thumbnails JOIN discs ON discs.id = discId
-     WHERE discId = ? AND discUpdatedAtMs = updatedAtMs AND dataUri LIKE 'data:image/%'`,
-    [discId],
+    `SELECT dataUri FROM thumbnails
+     WHERE discId = ? AND discUpdatedAtMs >= ? AND dataUri LIKE 'data:image/%'`,
+    [version.id, version.updatedAtMs],
   );
   return row === undefined ? null : String(row.dataUri);
 }
@@ -17,7 +17,7 @@ export async function loadThumbnail(
 /** `version` is the disc that `dataUri` shows. Does nothing if that disc has been purged. */
 export function saveThumbnail(
   connection: DatabaseConnection,
-  version: Pick<DiscRow, 'id' | 'updatedAtMs'>,
+  version: DiscVersion,
   dataUri: string,
 ): Promise<void> {
   const sql = `INSERT OR REPLACE INTO thumbnails (discId, discUpdatedAtMs, dataUri)

@@ -1,4 +1,5 @@
 import { createId } from '../../model/createId';
+import { isDiscEmpty } from '../../model/disc';
 import { normalizeTitle } from '../../model/discTitle';
 import { purgeDiscs, setDiscDeletionTime, setDiscTitle } from '../../storage/discLibrary';
 import { loadPreferredDisc } from '../../storage/workspace';
@@ -31,10 +32,14 @@ export function duplicateDisc(discId: string): DiscOperation {
 /** Moves a disc to Recently deleted. If it is open, the newest other disc opens first. */
 export function deleteDisc(discId: string): DiscOperation {
   return runDiscOperation('Couldn’t delete the disc', async (scope) => {
-    if (discId === scope.getOpenDisc().id) {
+    const openDisc = scope.getOpenDisc();
+    if (discId === openDisc.id) {
       await scope.dispatch(switchDisc(await loadPreferredDisc(scope.connection, null, discId)));
+      // The switch has already purged an empty disc.
+      if (isDiscEmpty(openDisc)) return;
     }
     await setDiscDeletionTime(scope.connection, discId, Date.now());
+    scope.services.toasts.showToast('info', 'Moved to Recently deleted');
   });
 }
 

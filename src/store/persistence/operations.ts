@@ -72,6 +72,6 @@ export function addDisc(disc: Disc): AppThunk<Promise<void>> {
     const { connection } = getWorkspace(persistence);
     const title = createUniqueTitle(normalizeTitle(disc.title), await listTitles(connection));
     const stored = await insertDisc(connection, { ...disc, title }, Date.now());
-    void dispatch(updateThumbnail(disc.id, stored));
+    void dispatch(updateThumbnail(stored));
   };
 }

@@ -1,8 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { DiscSummary } from '../../model/discSummary';
 import type { StorageFailure } from '../../storage/storageErrors';
 
+export type { StorageFailure };
 export type LaunchStatus = 'loading' | 'ready' | StorageFailure;
 
 export type Recovery =
@@ -66,3 +67,15 @@ export const {
   discsListed,
 } = sessionSlice.actions;
 export const sessionReducer = sessionSlice.reducer;
+
+function selectDiscSummaries(state: { session: SessionState }): readonly DiscSummary[] {
+  return state.session.discSummaries;
+}
+
+export const selectKeptDiscs = createSelector([selectDiscSummaries], (summaries) =>
+  summaries.filter(({ deletedAtMs }) => deletedAtMs === null),
+);
+
+export const selectDeletedDiscs = createSelector([selectDiscSummaries], (summaries) =>
+  summaries.filter(({ deletedAtMs }) => deletedAtMs !== null),
+);

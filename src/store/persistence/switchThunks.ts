@@ -35,7 +35,7 @@ export function switchDisc({ disc, stored }: LoadedDisc): AppThunk<Promise<void>
 
     if (!(await dispatch(saveNow()))) return;
     if (isDiscEmpty(previousDisc)) await purgeDiscs(workspace.connection, [previousDisc.id]);
-    else void dispatch(updateThumbnail(previousDisc.id, workspace.storedDisc));
+    else void dispatch(updateThumbnail(workspace.storedDisc));
   };
 }
 

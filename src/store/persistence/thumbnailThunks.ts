@@ -1,3 +1,4 @@
+import type { DiscVersion } from '../../model/discSummary';
 import type { ExampleDisc } from '../../model/examples/exampleDiscs';
 import { renderThumbnail } from '../../rendering/renderThumbnail';
 import { loadDisc } from '../../storage/loadDisc';
@@ -9,17 +10,17 @@ import { getWorkspace } from './createPersistence';
 /** Resolves to a data URI, or to null on failure: a disc is usable without its thumbnail. */
 export type ThumbnailThunk = AppThunk<Promise<string | null>>;
 
-/** Renders and stores a missing or outdated thumbnail. `storedDisc` spares loading the disc. */
-export function updateThumbnail(discId: string, storedDisc?: StoredDisc): ThumbnailThunk {
+/** Renders and stores the thumbnail of the disc that `getStoredDisc` provides, unless it is current. */
+function enqueueRender(getStoredDisc: () => Promise<StoredDisc>): ThumbnailThunk {
   return (_dispatch, _getState, { persistence }) =>
     persistence
       .enqueueThumbnail(async () => {
         const { connection } = getWorkspace(persistence);
-        const currentUri = await loadThumbnail(connection, discId);
+        const { layers, discRow } = await getStoredDisc();
+        if (discRow === null) return null;
+        const currentUri = await loadThumbnail(connection, discRow);
         if (currentUri !== null) return currentUri;
 
-        const { layers, discRow } = storedDisc ?? (await loadDisc(connection, discId)).stored;
-        if (discRow === null) return null;
         const dataUri = await renderThumbnail({ ...discRow, layers });
         // On a full disk the picture is still shown, and is rendered again next time.
         await saveThumbnail(connection, discRow, dataUri).catch(() => {});
@@ -28,13 +29,19 @@ export function updateThumbnail(discId: string, storedDisc?: StoredDisc): Thumbn
       .catch(() => null);
 }
 
-export function getThumbnail(discId: string): ThumbnailThunk {
+/** Stores the thumbnail while the disc is in memory, so that My discs need not load it. */
+export function updateThumbnail(storedDisc: StoredDisc): ThumbnailThunk {
+  return enqueueRender(async () => storedDisc);
+}
+
+export function getThumbnail(version: DiscVersion): ThumbnailThunk {
   return async (dispatch, _getState, { persistence }) => {
     const { connection, storedDisc } = getWorkspace(persistence);
-    const isOpen = storedDisc.discRow?.id === discId;
     // Read outside the queue, so that a stored thumbnail never waits for a render.
-    const storedUri = await loadThumbnail(connection, discId).catch(() => null);
-    return storedUri ?? dispatch(updateThumbnail(discId, isOpen ? storedDisc : undefined));
+    const storedUri = await loadThumbnail(connection, version).catch(() => null);
+    if (storedUri !== null) return storedUri;
+    if (storedDisc.discRow?.id === version.id) return dispatch(updateThumbnail(storedDisc));
+    return dispatch(enqueueRender(async () => (await loadDisc(connection, version.id)).stored));
   };
 }
 
