@@ -29,10 +29,8 @@ function createScreenElement(): HTMLElement {
   return element;
 }
 
-/** Shows the second root in an element that stands in for the display, appended to `container`. */
-export function createExternalDisplayService(
-  container: HTMLElement = document.body,
-): PreviewExternalDisplayService {
+/** Shows the second root in an element beside the app, which stands in for the display. */
+export function createExternalDisplayService(): PreviewExternalDisplayService {
   const listeners = new Set<ExternalDisplayListener>();
   const screenElement = createScreenElement();
   let isStarted = false;
@@ -51,6 +49,8 @@ export function createExternalDisplayService(
     start(Root) {
       AppRegistry.registerComponent(COMPONENT_NAME, () => Root);
       isStarted = true;
+      application?.unmount();
+      application = null;
       presentIfReady();
     },
     subscribe(listener) {
@@ -59,7 +59,7 @@ export function createExternalDisplayService(
     },
     connect(aspectRatio = '16:9') {
       screenElement.style.aspectRatio = aspectRatio.replace(':', '/');
-      container.append(screenElement);
+      document.body.append(screenElement);
       presentIfReady();
     },
     disconnect() {

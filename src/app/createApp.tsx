@@ -10,7 +10,6 @@ import { LaunchGate } from '../screens/launch/LaunchGate';
 import type { Services } from '../services/Services';
 import { createStore } from '../store/createStore';
 import type { AppContext, AppStore } from '../store/createStore';
-import { connectDisplay } from '../store/display/connectDisplay';
 import { connectStudio } from '../store/editor/connectStudio';
 import { connectExport } from '../store/export/connectExport';
 import { connectPersistence } from '../store/persistence/connectPersistence';
@@ -19,6 +18,7 @@ import { connectRecording } from '../store/recording/connectRecording';
 import { useTheme } from '../ui/theme';
 import { AppProviders } from './AppProviders';
 import { connectLifecycle } from './connectLifecycle';
+import { DisplayConnection } from './DisplayConnection';
 import { Navigation } from './Navigation';
 
 const RASTER_SIZE_RANGE = { min: 768, max: 1536 };
@@ -30,7 +30,6 @@ const CONNECTORS = [
   connectPersistence,
   connectPlayback,
   connectRecording,
-  connectDisplay,
   connectExport,
 ];
 
@@ -48,6 +47,7 @@ function DeviceRoot(): ReactElement {
         <StatusBar style={isDark ? 'light' : 'dark'} />
         <LaunchGate>
           <Navigation />
+          <DisplayConnection />
         </LaunchGate>
       </SafeAreaProvider>
     </GestureHandlerRootView>

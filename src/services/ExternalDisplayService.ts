@@ -7,10 +7,10 @@ export type ExternalDisplayListener = (event: ExternalDisplayEvent) => void;
 export interface ExternalDisplayService {
   /**
    * Shows `Root` as a second React root whenever a display is attached. No event is emitted before
-   * this call; a display that is already attached emits `connected` after it.
+   * the first call; a display that is already attached emits `connected` after each call.
    *
-   * Call it once, after the splash screen has been hidden: on iOS, creating a root view while the
-   * splash screen is visible moves the splash screen to that view.
+   * The splash screen must have been hidden: on iOS, expo-splash-screen tracks only the newest
+   * root view, and could no longer uncover the first.
    */
   start(Root: ComponentType): void;
   /** Returns a function that removes the listener. */

@@ -1,3 +1,38 @@
-export function DisplayBadge(): null {
-  return null;
+import Tv from 'lucide-react-native/icons/tv';
+import type { ReactElement } from 'react';
+
+import { useAppSelector } from '../../store/hooks';
+import { AppText } from '../../ui/AppText';
+import { SpringIn } from '../../ui/SpringIn';
+import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
+
+const LABEL = 'On TV';
+
+export function DisplayBadge(): ReactElement | null {
+  const isConnected = useAppSelector((state) => state.display.isConnected);
+  const styles = useStyles();
+  const { colors } = useTheme();
+  if (!isConnected) return null;
+  return (
+    <SpringIn accessible role="status" aria-label={LABEL} distance={6} style={styles.badge}>
+      <Tv size={16} color={colors.accent} />
+      <AppText variant="footnote" color="accent" maxFontSizeMultiplier={1.3} style={styles.label}>
+        {LABEL}
+      </AppText>
+    </SpringIn>
+  );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  badge: {
+    minHeight: 28,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accentTint,
+    pointerEvents: 'none',
+  },
+  label: { fontWeight: '600' },
+}));
