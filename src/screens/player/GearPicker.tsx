@@ -4,12 +4,13 @@ import { GEARS } from '../../model/settings';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { settingsChanged } from '../../store/settingsSlice';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { SPACING } from '../../ui/theme';
+import { SPACING, useTheme } from '../../ui/theme';
 
 const OPTIONS = GEARS.map((gear) => ({ value: gear, label: `Gear ${gear}` }));
 
 export function GearPicker(): ReactElement {
   const dispatch = useAppDispatch();
+  const { colors } = useTheme();
   const currentGear = useAppSelector((state) => state.settings.gear);
   return (
     <SegmentedControl
@@ -17,7 +18,7 @@ export function GearPicker(): ReactElement {
       options={OPTIONS}
       value={currentGear}
       onChange={(gear) => dispatch(settingsChanged({ gear }))}
-      style={{ marginHorizontal: SPACING.lg }}
+      style={{ marginHorizontal: SPACING.lg, backgroundColor: colors.surface }}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useCallback } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { hasVisiblePaint } from '../../model/disc';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -10,7 +10,7 @@ import { resolveCurrentTrack } from '../../store/music/musicThunks';
 import { stopPlayback } from '../../store/playback/playbackThunks';
 import { IconButton } from '../../ui/Button';
 import { Screen, ScreenHeader } from '../../ui/Screen';
-import { SPACING } from '../../ui/theme';
+import { createThemedStyles, SPACING } from '../../ui/theme';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { useAppNavigation } from '../navigation';
 import { GearPicker } from './GearPicker';
@@ -24,7 +24,8 @@ import { TransportControls } from './TransportControls';
 export function PlayerScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { isLandscape, isShort, isTablet } = useWindowClass();
+  const styles = useStyles();
+  const { isLandscape, isShort } = useWindowClass();
   const hasPaint = useAppSelector((state) => hasVisiblePaint(state.document.disc));
 
   useFocusEffect(
@@ -56,7 +57,7 @@ export function PlayerScreen(): ReactElement {
     );
   }
 
-  const rowGap = isTablet ? SPACING.lg : isShort ? SPACING.xs : SPACING.sm;
+  const rowGap = isShort ? SPACING.sm - 2 : SPACING.md;
   return (
     <Screen>
       {!isLandscape && header}
@@ -71,10 +72,14 @@ export function PlayerScreen(): ReactElement {
             alwaysBounceVertical={false}
             contentContainerStyle={[styles.controls, { rowGap, paddingBottom: rowGap }]}
           >
-            <GearPicker />
+            <View style={styles.column}>
+              <GearPicker />
+            </View>
             <TransportControls />
             <TrackPicker />
-            <TrackActions />
+            <View style={styles.column}>
+              <TrackActions />
+            </View>
           </ScrollView>
         </View>
       </View>
@@ -82,10 +87,17 @@ export function PlayerScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  sidePanel: { width: '50%', minWidth: 320, maxWidth: 400 },
-  bottomPanel: { width: '100%', maxWidth: 600, maxHeight: '60%', alignSelf: 'center' },
+  sidePanel: {
+    width: '50%',
+    minWidth: 320,
+    maxWidth: 400,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+  },
+  bottomPanel: { maxHeight: '60%' },
   controls: { flexGrow: 1, justifyContent: 'center' },
-});
+  column: { width: '100%', maxWidth: 560, alignSelf: 'center' },
+}));

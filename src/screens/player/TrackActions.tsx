@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ImportedTrack } from '../../model/music';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -15,6 +15,10 @@ import { Dialog } from '../../ui/Dialog';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { MIN_TARGET_SIZE, SPACING, useTheme } from '../../ui/theme';
 import { useWindowClass } from '../../ui/useWindowClass';
+
+// A SwitchRow fills its parent, so the parent needs a width.
+const SWITCH_WIDTH = 64;
+const LABEL_WIDTH = 92;
 
 function RemoveTrackButton({ track }: { readonly track: ImportedTrack }): ReactElement {
   const dispatch = useAppDispatch();
@@ -50,6 +54,7 @@ export function TrackActions(): ReactElement {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const { isNarrow } = useWindowClass();
+  const { fontScale } = useWindowDimensions();
   const isCopying = useAppSelector((state) => state.music.importStatus === 'copying');
   const track = useAppSelector(selectCurrentImportedTrack);
 
@@ -74,7 +79,7 @@ export function TrackActions(): ReactElement {
       />
       {track && (
         <View style={styles.options}>
-          <View style={styles.followGear}>
+          <View style={{ width: SWITCH_WIDTH + LABEL_WIDTH * Math.min(fontScale, 2) }}>
             <SwitchRow
               label="Follow gear"
               isOn={track.followsGear}
@@ -93,6 +98,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: SPACING.sm,
@@ -100,5 +106,4 @@ const styles = StyleSheet.create({
   },
   spreadRow: { justifyContent: 'space-between' },
   options: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  followGear: { width: 156 },
 });
