@@ -14,6 +14,7 @@ function handleStudioEvent(event: StudioEvent): AppThunk {
       case 'strokeStarting':
         // Starting to draw accepts the Radial count that is being previewed.
         if (getState().editor.panel?.kind === 'radial') dispatch(confirmPanel());
+        dispatch(completeHint('draw'));
         break;
       case 'strokeFinished': {
         const { layerId, stroke, isEraser } = event;
@@ -24,7 +25,6 @@ function handleStudioEvent(event: StudioEvent): AppThunk {
               : addStrokes(drawing, layerId, [stroke]),
           ),
         );
-        dispatch(completeHint('draw'));
         break;
       }
       case 'limitReached':

@@ -1,0 +1,77 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Play from 'lucide-react-native/icons/play';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import Share from 'lucide-react-native/icons/share';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+
+import { editRedone, editUndone } from '../../store/documentSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { startPlayback } from '../../store/playback/playbackThunks';
+import { Button, IconButton } from '../../ui/Button';
+import { useWindowClass } from '../../ui/useWindowClass';
+import { useAppNavigation } from '../navigation';
+import { RecordButton } from './RecordButton';
+
+export function DiscsButton(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <IconButton label="My discs" icon={LayoutGrid} onPress={() => navigation.navigate('Discs')} />
+  );
+}
+
+export function HistoryButtons(): ReactElement {
+  const dispatch = useAppDispatch();
+  const canUndo = useAppSelector((state) => state.document.undoStack.length > 0);
+  const canRedo = useAppSelector((state) => state.document.redoStack.length > 0);
+  return (
+    <>
+      <IconButton
+        label="Undo"
+        icon={Undo2}
+        isDisabled={!canUndo}
+        onPress={() => dispatch(editUndone())}
+      />
+      <IconButton
+        label="Redo"
+        icon={Redo2}
+        isDisabled={!canRedo}
+        onPress={() => dispatch(editRedone())}
+      />
+    </>
+  );
+}
+
+export function OutputButtons(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { isTablet, isNarrow } = useWindowClass();
+  const playDisc = (): void => {
+    navigation.navigate('Tabs', { screen: 'Player' });
+    dispatch(startPlayback());
+  };
+  return (
+    <>
+      <RecordButton />
+      {/* The narrowest phones have no room for it, and the tab bar leads there too. */}
+      {!isNarrow && (
+        <IconButton
+          label="Settings"
+          icon={Settings2}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+        />
+      )}
+      <IconButton
+        label="Export"
+        icon={Share}
+        onPress={() => navigation.navigate('Export', { source: 'disc' })}
+      />
+      {isTablet ? (
+        <Button label="Play" icon={Play} variant="primary" onPress={playDisc} />
+      ) : (
+        <IconButton label="Play" icon={Play} isIconFilled variant="primary" onPress={playDisc} />
+      )}
+    </>
+  );
+}

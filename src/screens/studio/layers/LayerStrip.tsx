@@ -1,0 +1,122 @@
+import Merge from 'lucide-react-native/icons/merge';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { shallowEqual } from 'react-redux';
+
+import { addLayer, findLayerIndex, reorderLayer } from '../../../model/layerEdits';
+import { selectDisc } from '../../../store/editor/editorSelectors';
+import { editDrawing } from '../../../store/editor/editThunks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { IconButton } from '../../../ui/Button';
+import { useHaptics } from '../../../ui/haptics';
+import { createThemedStyles, SPACING } from '../../../ui/theme';
+import { ToolButton } from '../../../ui/ToolButton';
+import { useAppNavigation } from '../../navigation';
+import { LAYER_TILE_HEIGHT, LAYER_TILE_WIDTH, LayerTile } from './LayerTile';
+
+const TILE_GAP = 6;
+
+function renderTile({ item }: { item: string }): ReactElement {
+  return <LayerTile layerId={item} />;
+}
+
+function LayerList({ isVertical }: { readonly isVertical: boolean }): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const haptics = useHaptics();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const layerIds = useAppSelector(
+    (state) => selectDisc(state).layers.map(({ id }) => id),
+    shallowEqual,
+  );
+  const activeIndex = useAppSelector((state) =>
+    findLayerIndex(selectDisc(state), selectDisc(state).activeLayerId),
+  );
+
+  // Leaves the previous tile in view, so that it is clear that the list goes on.
+  const activeOffset =
+    Math.max(0, activeIndex - 1) * ((isVertical ? LAYER_TILE_HEIGHT : LAYER_TILE_WIDTH) + TILE_GAP);
+  const scrollToActiveTile = (): void =>
+    scrollRef.current?.scrollTo(isVertical ? { y: activeOffset } : { x: activeOffset });
+  useEffect(scrollToActiveTile, [scrollRef, isVertical, activeOffset]);
+
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      horizontal={!isVertical}
+      showsHorizontalScrollIndicator={false}
+      showsVerticalScrollIndicator={false}
+      onContentSizeChange={scrollToActiveTile}
+      style={isVertical ? styles.verticalList : styles.horizontalList}
+    >
+      <Sortable.Grid
+        {...(isVertical ? { columns: 1 } : { rows: 1, rowHeight: LAYER_TILE_HEIGHT })}
+        data={layerIds}
+        renderItem={renderTile}
+        rowGap={TILE_GAP}
+        columnGap={TILE_GAP}
+        scrollableRef={scrollRef}
+        autoScrollDirection={isVertical ? 'vertical' : 'horizontal'}
+        autoScrollActivationOffset={40}
+        overDrag={isVertical ? 'vertical' : 'horizontal'}
+        dragActivationDelay={300}
+        activeItemScale={1}
+        itemEntering={null}
+        itemExiting={null}
+        onDragStart={() => haptics.playHaptic('impact')}
+        onDragEnd={({ key, toIndex }) =>
+          dispatch(editDrawing((drawing) => reorderLayer(drawing, key, toIndex)))
+        }
+      />
+    </Animated.ScrollView>
+  );
+}
+
+export function LayerStrip({ isVertical }: { readonly isVertical: boolean }): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const canMerge = useAppSelector((state) => selectDisc(state).layers.length > 1);
+  return (
+    <View style={isVertical ? styles.column : styles.row}>
+      <LayerList isVertical={isVertical} />
+      <View style={[styles.actions, !isVertical && styles.rowActions]}>
+        <IconButton
+          label="Add layer"
+          icon={Plus}
+          variant="quiet"
+          onPress={() => dispatch(editDrawing(addLayer))}
+          style={styles.addButton}
+        />
+        <ToolButton
+          label="Merge"
+          icon={Merge}
+          isDisabled={!canMerge}
+          onPress={() => navigation.navigate('Merge')}
+          style={styles.mergeButton}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: TILE_GAP,
+    paddingHorizontal: SPACING.md - 2,
+    paddingBottom: 6,
+  },
+  column: { flexShrink: 1, alignItems: 'center', gap: SPACING.sm },
+  horizontalList: { flexGrow: 0, flexShrink: 1, height: LAYER_TILE_HEIGHT },
+  verticalList: { flexGrow: 0, flexShrink: 1, width: LAYER_TILE_WIDTH },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  rowActions: { flexGrow: 1, justifyContent: 'space-between' },
+  addButton: { borderWidth: 1.2, borderStyle: 'dashed', borderColor: colors.textMuted },
+  mergeButton: { flexGrow: 0, flexBasis: 48 },
+}));

@@ -1,0 +1,101 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { findLayerIndex } from '../../../model/layerEdits';
+import { layerSelected } from '../../../store/documentSlice';
+import { selectDisc } from '../../../store/editor/editorSelectors';
+import { toggleLayerFlag } from '../../../store/editor/editThunks';
+import { completeHint } from '../../../store/editor/hints';
+import { openLayerPanel } from '../../../store/editor/panelThunks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { AppText } from '../../../ui/AppText';
+import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, useTheme } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { LayersThumbnail } from '../../disc/LayersThumbnail';
+
+export const LAYER_TILE_WIDTH = 96;
+export const LAYER_TILE_HEIGHT = 50;
+
+/** A tap selects the layer, and a tap on the selected layer opens its menu. */
+export function LayerTile({ layerId }: { readonly layerId: string }): ReactElement | null {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const index = useAppSelector((state) => findLayerIndex(selectDisc(state), layerId));
+  const layer = useAppSelector((state) => selectDisc(state).layers[index]);
+  const isActive = useAppSelector((state) => selectDisc(state).activeLayerId === layerId);
+  const layers = useMemo(() => (layer ? [layer] : []), [layer]);
+  // The sortable list keeps a removed item mounted for one more render.
+  if (!layer) return null;
+
+  const EyeIcon = layer.isVisible ? Eye : EyeOff;
+  const handlePress = (): void => {
+    if (!isActive) return void dispatch(layerSelected(layerId));
+    dispatch(openLayerPanel());
+    dispatch(completeHint('layer'));
+  };
+  return (
+    <View style={[styles.tile, isActive && styles.activeTile]}>
+      <Touchable
+        role="radio"
+        label={`Layer ${index + 1}`}
+        accessibilityHint={isActive ? 'Opens the layer menu' : undefined}
+        accessibilityShowsLargeContentViewer={false}
+        isChecked={isActive}
+        onPress={handlePress}
+        style={styles.thumbnailButton}
+      >
+        <LayersThumbnail layers={layers} size={42} isDimmed={!layer.isVisible} />
+        {isActive && (
+          <View style={styles.menuMark}>
+            <Ellipsis size={12} color={colors.onAccent} strokeWidth={3} />
+          </View>
+        )}
+      </Touchable>
+      <Touchable
+        label={`${layer.isVisible ? 'Hide' : 'Show'} layer ${index + 1}`}
+        accessibilityShowsLargeContentViewer={false}
+        onPress={() => dispatch(toggleLayerFlag(layerId, 'isVisible'))}
+        style={styles.eyeButton}
+      >
+        <AppText variant="caption" color={isActive ? 'text' : 'textMuted'} style={styles.number}>
+          {index + 1}
+        </AppText>
+        <EyeIcon size={17} color={isActive ? colors.text : colors.textMuted} />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    width: LAYER_TILE_WIDTH,
+    height: LAYER_TILE_HEIGHT,
+    flexDirection: 'row',
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
+  activeTile: { borderColor: colors.accent },
+  thumbnailButton: { flex: 1, justifyContent: 'center', paddingLeft: 2 },
+  menuMark: {
+    position: 'absolute',
+    right: -3,
+    bottom: 1,
+    paddingHorizontal: 3,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accent,
+  },
+  eyeButton: {
+    width: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingRight: 4,
+  },
+  number: { fontSize: 13, fontWeight: '700' },
+}));

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ToolButton } from '../../../ui/ToolButton';
+import type { ToolButtonProps } from '../../../ui/ToolButton';
+import { useWindowClass } from '../../../ui/useWindowClass';
+
+/** A tool button sized for a panel's row, or for its grid in landscape. */
+export function PanelTool(props: ToolButtonProps): ReactElement {
+  const { isLandscape } = useWindowClass();
+  return <ToolButton {...props} style={isLandscape ? styles.gridTool : styles.rowTool} />;
+}
+
+const styles = StyleSheet.create({
+  gridTool: { flexGrow: 0, flexBasis: '25%' },
+  rowTool: { flexBasis: 'auto', flexShrink: 0 },
+});

@@ -1,0 +1,46 @@
+import {
+  AlphaType,
+  ColorType,
+  type SkCanvas,
+  type SkImage,
+  Skia,
+} from '@shopify/react-native-skia';
+
+import { DISC_RADIUS_PT, type Point } from '../../src/model/records';
+
+export type DiscPixels = ReturnType<typeof readImagePixels>;
+
+/** `paintFraction` is the paint area's diameter as a fraction of the image's side. */
+export function readImagePixels(image: SkImage, paintFraction = 1) {
+  const sizePx = image.width();
+  const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+  const bytes = Buffer.from(image.readPixels(0, 0, { width: sizePx, height: sizePx, ...format })!);
+  const convertToPx = (pt: number) =>
+    Math.floor((((pt / DISC_RADIUS_PT) * paintFraction + 1) / 2) * sizePx);
+  const getOffset = ({ x, y }: Point) => (convertToPx(y) * sizePx + convertToPx(x)) * 4;
+
+  return {
+    bytes,
+    /** Returns `#RRGGBB` at a point given in pt from the center. */
+    getHexAt: (point: Point) =>
+      `#${bytes.toString('hex', getOffset(point), getOffset(point) + 3).toUpperCase()}`,
+    getAlphaAt: (point: Point) => bytes[getOffset(point) + 3]!,
+  };
+}
+
+export function capturePixels(sizePx: number, draw: (canvas: SkCanvas) => void, paintFraction = 1) {
+  const surface = Skia.Surface.Make(sizePx, sizePx)!;
+  draw(surface.getCanvas());
+  const image = surface.makeImageSnapshot();
+  const pixels = readImagePixels(image, paintFraction);
+  image.dispose();
+  surface.dispose();
+  return pixels;
+}
+
+export function getMaxChannelDifference(first: DiscPixels, second: DiscPixels): number {
+  return first.bytes.reduce(
+    (max, byte, index) => Math.max(max, Math.abs(byte - second.bytes[index]!)),
+    0,
+  );
+}
