@@ -32,6 +32,10 @@ export async function createPreviewDriver(page: Page, outputDirectory: string) {
     };
   }
 
+  async function waitForLaunch(): Promise<void> {
+    await page.getByRole('tab', { name: 'Studio' }).waitFor();
+  }
+
   async function pressButton(name: string | RegExp): Promise<void> {
     await getControl(name).tap();
   }
@@ -66,6 +70,7 @@ export async function createPreviewDriver(page: Page, outputDirectory: string) {
     getControl,
     getDisc,
     getDiscPoint,
+    waitForLaunch,
     pressButton,
     downloadFile,
     pickFile,
@@ -78,7 +83,7 @@ export async function createPreviewDriver(page: Page, outputDirectory: string) {
     setSystemTheme: (colorScheme: 'light' | 'dark') => page.emulateMedia({ colorScheme }),
     async reload(): Promise<void> {
       await page.reload();
-      await getDisc().waitFor();
+      await waitForLaunch();
     },
   };
 }

@@ -75,7 +75,7 @@ export async function openPreview(options: PreviewOptions = {}): Promise<Preview
   try {
     const driver = await createPreviewDriver(await context.newPage(), outputDirectory);
     await driver.page.goto(options.hasControls ? `${baseUrl}?controls` : baseUrl);
-    await driver.getDisc().waitFor();
+    await driver.waitForLaunch();
     return { ...driver, close };
   } catch (error) {
     await close();
