@@ -1,3 +1,4 @@
+// The CommonJS build: under Metro, the ES build gets an undefined default export from tslib 1.x.
 import {
   concatTransformationMatrix,
   drawObject,
@@ -10,7 +11,7 @@ import {
   rotateDegrees,
   StandardFonts,
   type PDFPage,
-} from 'pdf-lib';
+} from 'pdf-lib/cjs';
 
 import { getTurntableHex } from '../../model/colors';
 import { DISC_RADIUS_PT } from '../../model/records';

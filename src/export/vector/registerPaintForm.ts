@@ -1,4 +1,4 @@
-import { PDFName, type PDFContext, type PDFDict, type PDFRef } from 'pdf-lib';
+import { PDFName, type PDFContext, type PDFDict, type PDFRef } from 'pdf-lib/cjs';
 
 import { DISC_RADIUS_PT, type Layer } from '../../model/records';
 import { concatenateBytes } from '../concatenateBytes';
