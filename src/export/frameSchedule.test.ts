@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createFrameSchedule, createGifSchedule } from './frameSchedule';
+import { createFrameSchedule, createGifSchedule, getShownAngleDeg } from './frameSchedule';
 
 const sumValues = (values: number[]) => values.reduce((total, value) => total + value, 0);
 const createMotionArbitrary = (frameRates: number[]) =>
@@ -59,4 +59,12 @@ test('GIF delays fill exactly one revolution and are never under 2 cs', () => {
     expect(Math.min(...delaysCs)).toBeGreaterThanOrEqual(2);
   });
   fc.assert(property, { seed: 1 });
+});
+
+test('the shown angle changes only at the frame rate', () => {
+  const motion = { revolutionDurationS: 1, frameRate: 15, strobeStepCount: null };
+
+  const anglesDeg = [0, 60, 70, 130, 1070].map((timeMs) => getShownAngleDeg(motion, timeMs));
+
+  expect(anglesDeg).toEqual([0, 0, 24, 24, 24]);
 });

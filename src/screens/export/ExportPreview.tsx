@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { getShownAngleDeg, type ExportMotion } from '../../export/frameSchedule';
 import { selectIsExporting } from '../../store/export/exportSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import { DiscCanvas } from '../disc/DiscCanvas';
 import { PrintPreview } from './PrintPreview';
 import { usePreviewSize } from './usePreviewSize';
@@ -22,12 +23,18 @@ export function ExportPreview({
   motion,
   hasCutMarks,
 }: ExportPreviewProps): ReactElement {
+  const styles = useStyles();
   const size = usePreviewSize();
   const isExporting = useAppSelector(selectIsExporting);
   const isMotionReduced = useReducedMotion();
   const isAnimating = motion !== undefined && !isMotionReduced;
   return (
-    <View accessible role="img" aria-label="Export preview">
+    <View
+      accessible
+      role="img"
+      aria-label="Export preview"
+      style={[styles.preview, !hasCutMarks && styles.outline]}
+    >
       {hasCutMarks ? (
         <PrintPreview size={size} angleDeg={stillAngleDeg} />
       ) : (
@@ -46,3 +53,9 @@ export function ExportPreview({
     </View>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  preview: { marginVertical: SPACING.xs, borderWidth: 1, borderColor: 'transparent' },
+  // The darkest and lightest turntables are almost the color of the sheet.
+  outline: { borderRadius: RADIUS.pill, borderColor: colors.border },
+}));

@@ -53,9 +53,9 @@ export function describeSmooth(format: AnimatedFormat, plan: AnimationPlan): str
   if (standard === 'correct') return `${smoothRate} frames a second instead of ${standardRate}.`;
   if (!plan.isSmooth) return `Without it, ${subject} will seem to ${ILLUSION_TEXTS[standard]}.`;
   if (smooth === 'correct') {
-    return `On because ${subject} would seem to ${ILLUSION_TEXTS[standard]} at ${standardRate} fps.`;
+    return `On because ${subject} would seem to ${ILLUSION_TEXTS[standard]} at ${standardRate}\u00A0fps.`;
   }
-  return `Even at ${smoothRate} fps ${subject} will seem to ${ILLUSION_TEXTS[smooth]}. Choose a lower gear in the Player.`;
+  return `Even at ${smoothRate}\u00A0fps ${subject} will seem to ${ILLUSION_TEXTS[smooth]}. Choose a lower gear in the Player.`;
 }
 
 export function formatSquareSize(sizePx: number): string {
