@@ -71,7 +71,7 @@ export function createVideoEncoderService(files: FileService): VideoEncoderServi
           const audioSource = new AudioBufferSource({ codec: audioCodec, bitrate: QUALITY_HIGH });
           output.addAudioTrack(audioSource);
           await output.start();
-          await audioSource.add(await renderAudioPlan(await files.readBytes(audioUri), audioPlan));
+          await audioSource.add(await renderAudioPlan(audioUri, audioPlan));
           audioSource.close();
         } else {
           await output.start();

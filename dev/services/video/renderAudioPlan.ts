@@ -4,12 +4,13 @@ import { stretchChannels } from './stretchChannels';
 const SAMPLE_RATE_HZ = 48_000;
 const CHANNEL_COUNT = 2;
 
-/** Joins the segments of `plan`, then changes the tempo to its rate. */
-export async function renderAudioPlan(file: Uint8Array, plan: AudioPlan): Promise<AudioBuffer> {
+/** Joins the segments of `plan` and applies its rate. `url` is an asset URL or an object URL. */
+export async function renderAudioPlan(url: string, plan: AudioPlan): Promise<AudioBuffer> {
   const durationMs = plan.segmentDurationsMs.reduce((sum, segmentMs) => sum + segmentMs, 0);
   const sampleCount = Math.round((durationMs / 1000) * SAMPLE_RATE_HZ);
   const context = new OfflineAudioContext(CHANNEL_COUNT, sampleCount, SAMPLE_RATE_HZ);
-  const buffer = await context.decodeAudioData(file.slice().buffer).catch((error: unknown) => {
+  const file = await (await fetch(url)).arrayBuffer();
+  const buffer = await context.decodeAudioData(file).catch((error: unknown) => {
     throw createVideoEncoderError('ERR_AUDIO', `Cannot decode the audio file: ${String(error)}`);
   });
 
