@@ -20,12 +20,25 @@ interface WebApplication {
 
 const COMPONENT_NAME = 'ExternalDisplayRoot';
 
+/** Beside the app in a wide window and below it in a narrow one, so that it covers no control. */
+const STYLE_SHEET = `
+  body:has(> #external-display) { background: #24222b; }
+  #external-display {
+    display: flex; flex: none; align-self: center; height: 18vh; margin: 12px; overflow: hidden;
+    outline: 6px solid #55525f; pointer-events: none;
+  }
+  @media (min-width: 900px) {
+    #external-display {
+      position: fixed; top: 50%; right: 8px; width: 40vw; height: auto; translate: 0 -50%;
+    }
+  }
+`;
+
 function createScreenElement(): HTMLElement {
   const element = document.createElement('section');
   element.setAttribute('aria-label', 'External display');
-  element.style.cssText =
-    'position:fixed;right:16px;bottom:64px;width:40vw;display:flex;overflow:hidden;' +
-    'outline:6px solid #3a3842;border-radius:2px;pointer-events:none';
+  element.id = 'external-display';
+  document.head.appendChild(document.createElement('style')).textContent = STYLE_SHEET;
   return element;
 }
 
