@@ -4,9 +4,10 @@ import { createGeometry } from '../model/geometry';
 import { VALUES_PER_POINT } from '../model/records';
 import type { Layer, Point, Stroke } from '../model/records';
 import type { Settings } from '../model/settings';
+import { stabilizePoint } from '../model/stabilizePoint';
 import { getStrokeWidthPt, StrokeBuilder } from '../model/StrokeBuilder';
 import type { StrokeOptions, StrokeSample } from '../model/StrokeBuilder';
-import { IDENTITY } from '../model/transform';
+import { getDistance, IDENTITY } from '../model/transform';
 import type { LivePaint } from '../rendering/LiveRaster';
 import type { Turntable } from './Turntable';
 
@@ -24,6 +25,7 @@ export class LiveStroke {
   private readonly startMs = performance.now();
   private builder: StrokeBuilder;
   private lastSample: StrokeSample;
+  private lastSampleMs = this.startMs;
   private lastMoveMs = this.startMs;
   private pressure: number | null = null;
   private readonly earlySamples: StrokeSample[];
@@ -32,7 +34,7 @@ export class LiveStroke {
 
   /** `viewPoint` is in view space. */
   constructor(
-    viewPoint: Point,
+    private viewPoint: Point,
     readonly layer: Layer,
     private readonly settings: Settings,
     private readonly turntable: Turntable,
@@ -51,16 +53,19 @@ export class LiveStroke {
   }
 
   moveTo(viewPoint: Point): void {
+    this.viewPoint = viewPoint;
     this.lastMoveMs = performance.now();
-    this.addSample(this.createSample(viewPoint, this.lastMoveMs), this.lastMoveMs);
+    this.addSample(this.createNextSample(this.lastMoveMs), this.lastMoveMs);
     this.isCaughtUp = false;
   }
 
   sampleIfResting(timestampMs: number): void {
     if (timestampMs - this.lastMoveMs < REST_DELAY_MS) return;
-    const sample = this.createSample(this.lastSample, timestampMs);
+    const sample = this.createNextSample(timestampMs);
     const isUnchanged =
-      sample.angleDeg === this.lastSample.angleDeg && sample.widthPt === this.lastSample.widthPt;
+      sample.angleDeg === this.lastSample.angleDeg &&
+      sample.widthPt === this.lastSample.widthPt &&
+      getDistance(sample, this.lastSample) === 0;
     if (isUnchanged && this.isCaughtUp) return;
     this.addSample(sample, timestampMs);
     this.isCaughtUp = isUnchanged;
@@ -80,7 +85,7 @@ export class LiveStroke {
   }
 
   finish(): void {
-    this.builder.addSample(this.createSample(this.lastSample, performance.now()));
+    this.builder.addSample(this.createNextSample(performance.now()));
     this.builder.finish();
   }
 
@@ -119,9 +124,18 @@ export class LiveStroke {
     };
   }
 
+  private createNextSample(timestampMs: number): StrokeSample {
+    const elapsedMs = timestampMs - this.lastSampleMs;
+    const point = this.turntable.isTurning(timestampMs)
+      ? stabilizePoint(this.lastSample, this.viewPoint, elapsedMs, this.options.zoom)
+      : this.viewPoint;
+    return this.createSample(point, timestampMs);
+  }
+
   private addSample(sample: StrokeSample, timestampMs: number): void {
     if (timestampMs - this.startMs <= FIRST_PRESSURE_WINDOW_MS) this.earlySamples.push(sample);
     this.builder.addSample(sample);
     this.lastSample = sample;
+    this.lastSampleMs = timestampMs;
   }
 }

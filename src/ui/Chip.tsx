@@ -17,7 +17,7 @@ export function Chip({ icon: Icon, style, ...props }: ChipProps): ReactElement {
   const color = props.isChecked ? 'accent' : 'text';
   return (
     <Touchable {...props} style={[styles.chip, props.isChecked && styles.checkedChip, style]}>
-      {Icon && <Icon size={17} color={colors[color]} />}
+      {Icon && <Icon size={17} color={colors[color]} style={styles.icon} />}
       <AppText variant="label" color={color} numberOfLines={1} style={styles.text}>
         {props.label}
       </AppText>
@@ -39,5 +39,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   checkedChip: { backgroundColor: colors.accentTint, borderColor: colors.accent },
+  icon: { flexShrink: 0 },
   text: { flexShrink: 1 },
 }));

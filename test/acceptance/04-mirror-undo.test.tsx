@@ -1,8 +1,4 @@
-import { getPaintHex } from '../../src/model/colors';
-import { DEFAULT_SETTINGS } from '../../src/model/settings';
-import { launchApp, SHORT_STROKE, SHORT_STROKE_CENTER } from '../driver/launchApp';
-
-const PAINT_HEX = getPaintHex(DEFAULT_SETTINGS.paintColorIndex);
+import { launchApp, PAINT_HEX, SHORT_STROKE, SHORT_STROKE_CENTER } from '../driver/launchApp';
 
 describe('acceptance check 4: H-Mirror undo', () => {
   test('H-Mirror shows a reflected copy of an existing stroke', async () => {

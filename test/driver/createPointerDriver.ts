@@ -28,14 +28,9 @@ function sendGestureEvent(testId: string, event: object) {
   );
 }
 
-function sendTouch(
-  testId: string,
-  type: keyof typeof EVENT_TYPES,
-  touch: object,
-  isStylus = false,
-) {
+function sendTouch(type: keyof typeof EVENT_TYPES, touch: object, isStylus = false) {
   const isLifting = type === 'up' || type === 'cancel';
-  return sendGestureEvent(testId, {
+  return sendGestureEvent('disc', {
     eventType: EVENT_TYPES[type],
     state: State.BEGAN,
     numberOfTouches: isLifting ? 0 : 1,
@@ -57,14 +52,9 @@ export function createPointerDriver(getDiscSize: () => number) {
     lastPoints.set(id, point);
     const convert = (pt: number) =>
       (getDiscSize() / 2) * (1 + (pt / DISC_RADIUS_PT) * PAINT_RADIUS_FRACTION);
-    await sendTouch(
-      'disc-touches',
-      type,
-      { id, x: convert(point.x), y: convert(point.y) },
-      pressure !== undefined,
-    );
+    await sendTouch(type, { id, x: convert(point.x), y: convert(point.y) }, pressure !== undefined);
     if (pressure === undefined) return;
-    await sendGestureEvent('disc-pressure', {
+    await sendGestureEvent('disc', {
       state: State.ACTIVE,
       handlerData: { stylusData: { pressure } },
     });
@@ -122,6 +112,10 @@ export function createPointerDriver(getDiscSize: () => number) {
       await liftPointer('up', options.id ?? 0);
     },
     setButtonHeld: (name: 'Rotate left' | 'Rotate right', isHeld: boolean) =>
-      sendTouch(name, isHeld ? 'down' : 'up', { id: 0, x: 0, y: 0 }),
+      sendGestureEvent(name, {
+        oldState: isHeld ? State.UNDETERMINED : State.ACTIVE,
+        state: isHeld ? State.BEGAN : State.END,
+        handlerData: {},
+      }),
   };
 }

@@ -12,6 +12,10 @@ import { capturePixels } from './pixels';
 export type App = Awaited<ReturnType<typeof launchApp>>;
 type HostElement = ReturnType<typeof screen.getByTestId>;
 
+/** The paint of a fresh installation, and its turntable. */
+export const PAINT_HEX = '#FFC93C';
+export const TURNTABLE_HEX = '#14131B';
+
 export const SHORT_STROKE = [
   { x: 60, y: -40 },
   { x: 120, y: -40 },

@@ -14,6 +14,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import { useWindowClass } from '../../ui/useWindowClass';
+import { GESTURE_TIPS } from '../gestureTips';
 import { NewDiscButton } from './NewDiscButton';
 
 const THEME_OPTIONS = [
@@ -105,6 +106,11 @@ export function SettingsScreen(): ReactElement {
           <Section title="Show it on a TV">
             <AppText>Start Screen Mirroring or Cast, or plug in a cable.</AppText>
             <AppText color="textMuted">The TV shows only the disc. Your tools stay here.</AppText>
+          </Section>
+          <Section title="Tips">
+            {Object.values(GESTURE_TIPS).map((tip) => (
+              <AppText key={tip}>{tip}</AppText>
+            ))}
           </Section>
           <AppText variant="footnote" color="textMuted" isCentered>
             Your discs and music stay on this device unless you share them.

@@ -1,24 +1,21 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { hasVisiblePaint } from '../../model/disc';
 import { selectDisc } from '../../store/editor/editorSelectors';
 import { completeHint, selectCurrentHint } from '../../store/editor/hints';
-import type { Hint } from '../../store/editor/hints';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppContext, useAppDispatch, useAppSelector } from '../../store/hooks';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { SpringIn } from '../../ui/SpringIn';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { GESTURE_TIPS } from '../gestureTips';
 
-const HINT_TEXTS: Record<Exclude<Hint, 'draw'>, string> = {
-  turn: 'Drag the rim or twist two fingers to turn the disc.',
-  select: 'With the disc still, hold a stroke to edit or multiply it.',
-  spin: 'Hold Auto to set the speed or show frame guides.',
-  layer: 'Tap the selected layer for its menu. Hold it to reorder.',
-};
+/** On a small screen a tip covers part of the disc, so an ignored one must go away by itself. */
+const MAX_STROKE_COUNT_PER_TIP = 3;
 
 /** Teaches the gestures one at a time. Doing the gesture, or dismissing it, shows the next. */
 export function HintBanner(): ReactElement | null {
@@ -30,6 +27,16 @@ export function HintBanner(): ReactElement | null {
       ? selectCurrentHint(state)
       : null,
   );
+  const { studio } = useAppContext();
+
+  useEffect(() => {
+    let strokeCount = 0;
+    return studio.events.subscribe(({ type }) => {
+      if (type === 'strokeFinished') strokeCount += 1;
+      if (hint && strokeCount === MAX_STROKE_COUNT_PER_TIP) dispatch(completeHint(hint));
+    });
+  }, [studio, dispatch, hint]);
+
   if (hint === null || hint === 'draw') return null;
   return (
     <SpringIn key={hint} distance={-12} style={styles.banner}>
@@ -41,7 +48,7 @@ export function HintBanner(): ReactElement | null {
           maxFontSizeMultiplier={1.4}
           style={styles.text}
         >
-          {HINT_TEXTS[hint]}
+          {GESTURE_TIPS[hint]}
         </AppText>
       </View>
       <IconButton

@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, useManualGesture } from 'react-native-gesture-handler';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { setRotateButtonHeld, stepOneSector } from '../../../store/editor/editThunks';
 import { useAppDispatch } from '../../../store/hooks';
@@ -19,12 +19,13 @@ export function RotateButton({ direction }: { readonly direction: 1 | -1 }): Rea
     setIsHeld(nextIsHeld);
     dispatch(setRotateButtonHeld(direction, nextIsHeld));
   };
-  const gesture = useManualGesture({
+  const gesture = usePanGesture({
     testID: label,
     disableReanimated: true,
-    onTouchesDown: () => setHeld(true),
-    onTouchesUp: ({ numberOfTouches }) => setHeld(numberOfTouches > 0),
-    onTouchesCancel: () => setHeld(false),
+    minDistance: 0,
+    cancelsJSResponder: false,
+    onBegin: () => setHeld(true),
+    onFinalize: () => setHeld(false),
   });
   return (
     <View style={styles.button}>
