@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { exportFile } from './support/exportFile';
 import {
   decodeFrames,
   decodeImage,
@@ -58,13 +59,6 @@ async function launchWithSpiral(testContext: TestContext): Promise<Preview> {
   return app;
 }
 
-async function exportFile(app: Preview, format: 'PNG' | 'GIF'): Promise<string> {
-  await app.pressButton('Export');
-  await app.pressButton(format);
-  await app.pressButton('Start export');
-  return app.downloadFile('Share');
-}
-
 test('a straight outward drag with Auto on paints a spiral', async (testContext) => {
   const app = await launchWithSpiral(testContext);
 
@@ -102,6 +96,7 @@ test('Play turns the spiral in the Player', async (testContext) => {
 
 test('the PNG is the spiral at 1440 px with transparent corners', async (testContext) => {
   const app = await launchWithSpiral(testContext);
+  await app.pressButton('Export');
 
   const image = decodeImage(await exportFile(app, 'PNG'));
 
@@ -112,6 +107,7 @@ test('the PNG is the spiral at 1440 px with transparent corners', async (testCon
 
 test('the GIF is one revolution in gear 2: 30 frames of 480 px in 2 s', async (testContext) => {
   const app = await launchWithSpiral(testContext);
+  await app.pressButton('Export');
 
   const filePath = await exportFile(app, 'GIF');
 
