@@ -12,12 +12,15 @@ function createFrame(sizePx: number, getColor: (index: number) => Rgb) {
   );
 }
 
-/** Encodes one frame and decodes it with Skia's GIF decoder. */
-function roundTripFrame(frame: Uint8Array, exactColors: Rgb[]) {
-  const sizePx = Math.sqrt(frame.length / 4);
-  const encoder = createGifEncoder({ sizePx, sampleRgbaBytes: frame, exactColors });
-  encoder.addFrame(frame, 7);
-  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(encoder.finish()))!;
+/** Encodes `frames`, and returns the last one as Skia's GIF decoder shows it. */
+function roundTripFrames(frames: Uint8Array[], exactColors: Rgb[]) {
+  const sizePx = Math.sqrt(frames[0].length / 4);
+  const encoder = createGifEncoder({ sizePx, sampleRgbaBytes: frames[0], exactColors });
+  frames.forEach((frame) => encoder.addFrame(frame, 7));
+  const data = Skia.Data.fromBytes(encoder.finish());
+  const animation = Skia.AnimatedImage.MakeAnimatedImageFromEncoded(data)!;
+  frames.slice(1).forEach(() => animation.decodeNextFrame());
+  const image = animation.getCurrentFrame()!;
   const pixels = image.readPixels(0, 0, {
     width: sizePx,
     height: sizePx,
@@ -25,22 +28,23 @@ function roundTripFrame(frame: Uint8Array, exactColors: Rgb[]) {
     alphaType: AlphaType.Unpremul,
   });
   image.dispose();
+  animation.dispose();
   return Uint8Array.from(pixels!);
 }
 
 test('noise that overflows the LZW dictionary decodes without loss', () => {
-  const colors = Array.from({ length: 256 }, (_, i): Rgb => [(i >> 4) * 16, (i % 16) * 16, 0]);
+  const colors = Array.from({ length: 255 }, (_, i): Rgb => [(i >> 4) * 16, (i % 16) * 16, 0]);
   const property = fc.property(
     fc.record({
       sizePx: fc.integer({ min: 1, max: 110 }),
-      colorCount: fc.constantFrom(1, 2, 16, 256),
+      colorCount: fc.constantFrom(1, 2, 16, 255),
       seed: fc.nat(),
     }),
     ({ sizePx, colorCount, seed }) => {
       const getRandom = createRandom(seed);
       const frame = createFrame(sizePx, () => colors[Math.floor(getRandom() * colorCount)]);
 
-      expect(Buffer.compare(roundTripFrame(frame, colors), frame)).toBe(0);
+      expect(Buffer.compare(roundTripFrames([frame], colors), frame)).toBe(0);
     },
   );
   fc.assert(property, { seed: 1, numRuns: 30 });
@@ -52,14 +56,23 @@ test('an exact color survives even as a single pixel among many colors', () => {
     index === 0 ? paint : [index >> 4, (index * 4) % 256, 90],
   );
 
-  expect([...roundTripFrame(frame, [paint]).subarray(0, 3)]).toEqual(paint);
+  expect([...roundTripFrames([frame], [paint]).subarray(0, 3)]).toEqual(paint);
 });
 
 test('a halo gradient has no visible bands', () => {
   const frame = createFrame(64, (index) => [index >> 4, index >> 5, index >> 6]);
 
-  const decoded = roundTripFrame(frame, [BLACK]);
+  const decoded = roundTripFrames([frame], [BLACK]);
 
   const errors = frame.map((value, index) => Math.abs(value - decoded[index]));
   expect(Math.max(...errors)).toBeLessThanOrEqual(8);
+});
+
+test('a dot that moves leaves no trail on the unchanged background', () => {
+  const white: Rgb = [255, 255, 255];
+  const frames = [0, 7, 12, 63].map((dotIndex) =>
+    createFrame(8, (index) => (index === dotIndex ? white : BLACK)),
+  );
+
+  expect(roundTripFrames(frames, [BLACK, white])).toEqual(frames[3]);
 });

@@ -3,9 +3,10 @@ import { concatenateBytes } from '../concatenateBytes';
 import { createLzwCompressor } from './createLzwCompressor';
 import { createPalette } from './createPalette';
 import { createPaletteMapper } from './createPaletteMapper';
-import { createFrameBlocks, createHeaderBlocks, GIF_TRAILER } from './gifBlocks';
+import { createFrameBlocks, createHeaderBlocks, GIF_TRAILER, TRANSPARENT_INDEX } from './gifBlocks';
 
 export interface GifEncoder {
+  /** `rgbaBytes` must stay unchanged until the next frame has been added. */
   addFrame(rgbaBytes: Uint8Array, delayCs: number): void;
   /** Returns the file, which loops forever. */
   finish(): Uint8Array;
@@ -27,14 +28,41 @@ export function createGifEncoder(options: GifEncoderOptions): GifEncoder {
   const indexes = new Uint8Array(sizePx * sizePx);
   const compressIndexes = createLzwCompressor(indexes.length);
   const blocks = [createHeaderBlocks(sizePx, palette)];
+  // No opaque pixel is 0, so the first frame is written in full.
+  let previousPixels: Int32Array = new Int32Array(indexes.length);
 
   return {
     addFrame(rgbaBytes, delayCs) {
-      mapPixels(viewAsPixels(rgbaBytes), indexes);
+      const pixels = viewAsPixels(rgbaBytes);
+      // The ends of a row hold the corners and the disc's edge, which rarely change. Unchanged
+      // pixels between strokes are written in full, because transparency would split their runs.
+      indexes.fill(TRANSPARENT_INDEX);
+      for (let rowStart = 0; rowStart < indexes.length; rowStart += sizePx) {
+        const { start, end } = findChangedRange(
+          pixels,
+          previousPixels,
+          rowStart,
+          rowStart + sizePx,
+        );
+        mapPixels(pixels.subarray(start, end), indexes.subarray(start, end));
+      }
+      previousPixels = pixels;
       blocks.push(createFrameBlocks(sizePx, delayCs, compressIndexes(indexes)));
     },
     finish: () => concatenateBytes([...blocks, GIF_TRAILER]),
   };
+}
+
+/** Narrows the offsets `start` to `end` until the frames differ at both ends. */
+function findChangedRange(
+  pixels: Int32Array,
+  previousPixels: Int32Array,
+  start: number,
+  end: number,
+): { start: number; end: number } {
+  while (start < end && pixels[start] === previousPixels[start]) start++;
+  while (end > start && pixels[end - 1] === previousPixels[end - 1]) end--;
+  return { start, end };
 }
 
 function viewAsPixels({ buffer, byteOffset, byteLength }: Uint8Array): Int32Array {

@@ -1,7 +1,8 @@
 import type { Rgb } from '../../model/colors';
 import { CELL_COUNT, getCellIndex, packPixel, unpackPixel } from './colorCells';
 
-const MAX_COLOR_COUNT = 256;
+// The last of GIF's 256 indexes is transparent.
+const MAX_COLOR_COUNT = 255;
 // A cluster with less variance is not split: the gain is invisible and each color enlarges the file.
 const MIN_SPLIT_VARIANCE = 16;
 

@@ -11,9 +11,12 @@ const MAX_SUB_BLOCK_LENGTH = 255;
 /** A global color table of 256 entries, with 8 bits per channel. */
 const SCREEN_FLAGS = 0xf7;
 const COLOR_TABLE_LENGTH = 256;
-/** Disposal method 1 leaves the frame in place, so no viewer flashes its background. */
-const GRAPHIC_CONTROL_FLAGS = 1 << 2;
+const KEEP_FRAME_FLAG = 1 << 2;
+const TRANSPARENCY_FLAG = 1;
 const LOOP_FOREVER = 0;
+
+/** Leaves the pixel of the previous frame in place. No palette color may have this index. */
+export const TRANSPARENT_INDEX = 255;
 
 export const GIF_TRAILER = Uint8Array.of(0x3b);
 
@@ -36,7 +39,8 @@ export function createFrameBlocks(
 ): Uint8Array {
   const prefix = [
     [EXTENSION_INTRODUCER, GRAPHIC_CONTROL_LABEL],
-    [4, GRAPHIC_CONTROL_FLAGS, ...encodeUint16(delayCs), 0, BLOCK_TERMINATOR],
+    [4, KEEP_FRAME_FLAG | TRANSPARENCY_FLAG, ...encodeUint16(delayCs), TRANSPARENT_INDEX],
+    [BLOCK_TERMINATOR],
     [IMAGE_SEPARATOR, ...[0, 0, sizePx, sizePx].flatMap(encodeUint16), 0],
     [LZW_MIN_CODE_SIZE],
   ].flat();

@@ -27,7 +27,8 @@ export function ExportPreview({
   const size = usePreviewSize();
   const isExporting = useAppSelector(selectIsExporting);
   const isMotionReduced = useReducedMotion();
-  const isAnimating = motion !== undefined && !isMotionReduced;
+  // A job shares this thread, so a moving preview would stutter and slow it down.
+  const isAnimating = motion !== undefined && !isMotionReduced && !isExporting;
   return (
     <View
       accessible
@@ -43,8 +44,6 @@ export function ExportPreview({
           variant="playback"
           hasRim={false}
           isAnimating={isAnimating}
-          // The job shares this thread, so the preview would stutter and slow it down.
-          isPaused={isExporting}
           getAngleDeg={(timestampMs) =>
             isAnimating ? getShownAngleDeg(motion, timestampMs) : stillAngleDeg
           }
