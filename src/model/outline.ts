@@ -1,6 +1,9 @@
 import { getPassWidthPt } from './brushPasses';
 import type { BrushPass } from './brushPasses';
+import { readPoint, startsSubpath } from './geometry';
+import type { Circle } from './geometry';
 import { UNITS_PER_PT, VALUES_PER_POINT } from './records';
+import type { Point } from './records';
 
 /** Receives a path in pt. Skia's path builder and the SVG and PDF writers implement it. */
 export interface PathSink {
@@ -38,38 +41,87 @@ export function traceCenterline(points: Int16Array, sink: PathSink): void {
   }
 }
 
+/** Below this angle between two segments, a straight edge is within 0.5% of the round join. */
+const MIN_SMOOTH_JOIN_COS = Math.cos((11 * Math.PI) / 180);
+
+/** The two outer tangents of a pair of circles, as unit normals. */
+interface Tangents {
+  readonly leftNormal: Point;
+  readonly rightNormal: Point;
+}
+
+function getTangents(start: Circle, end: Circle): Tangents | null {
+  const length = Math.hypot(end.x - start.x, end.y - start.y);
+  // No tangents exist if one circle contains the other.
+  if (length <= Math.abs(start.radius - end.radius)) return null;
+  const unitX = (end.x - start.x) / length;
+  const unitY = (end.y - start.y) / length;
+  const sin = (start.radius - end.radius) / length;
+  const cos = Math.sqrt(1 - sin * sin);
+  return {
+    leftNormal: { x: unitX * sin + unitY * cos, y: unitY * sin - unitX * cos },
+    rightNormal: { x: unitX * sin - unitY * cos, y: unitY * sin + unitX * cos },
+  };
+}
+
+function offsetPoint({ x, y, radius }: Circle, normal: Point): Point {
+  return { x: x + normal.x * radius, y: y + normal.y * radius };
+}
+
+/** True if an edge can go on from `start` to `end` without a round join and without folding back. */
+function isSmoothEdge(start: Circle, end: Circle, startNormal: Point, endNormal: Point): boolean {
+  const from = offsetPoint(start, startNormal);
+  const to = offsetPoint(end, endNormal);
+  const advance = (to.x - from.x) * (end.x - start.x) + (to.y - from.y) * (end.y - start.y);
+  const joinCos = startNormal.x * endNormal.x + startNormal.y * endNormal.y;
+  return advance > 0 && joinCos > MIN_SMOOTH_JOIN_COS;
+}
+
 /**
- * Traces one circle per point and the quadrilateral tangent to each pair of circles. All contours
- * run clockwise, so a nonzero fill is their exact union and has no holes.
+ * Traces one strip for each smooth run of points and a circle at each end of a run. All contours
+ * run clockwise, so a nonzero fill is their union. One contour per segment would be simpler, but
+ * Skia's CPU antialiasing leaves hairline cracks where many contours overlap.
  */
 export function traceEnvelope(points: Int16Array, pass: BrushPass, sink: PathSink): void {
-  let [previousX, previousY, previousRadius] = [0, 0, 0];
-  for (let offset = 0; offset < points.length; offset += VALUES_PER_POINT) {
-    const x = points[offset]! / UNITS_PER_PT;
-    const y = points[offset + 1]! / UNITS_PER_PT;
-    const width = points[offset + 2]!;
-    const radius = getPassWidthPt(pass, Math.abs(width) / UNITS_PER_PT) / 2;
-    sink.addCircle(x, y, radius);
+  let leftEdge: Point[] = [];
+  let rightEdge: Point[] = [];
+  let previous: Circle | null = null;
+  let previousTangents: Tangents | null = null;
 
-    const length = Math.hypot(x - previousX, y - previousY);
-    // No tangents exist if one circle contains the other.
-    if (width > 0 && length > Math.abs(previousRadius - radius)) {
-      const unitX = (x - previousX) / length;
-      const unitY = (y - previousY) / length;
-      const sin = (previousRadius - radius) / length;
-      const cos = Math.sqrt(1 - sin * sin);
-      const leftX = unitX * sin + unitY * cos;
-      const leftY = unitY * sin - unitX * cos;
-      const rightX = unitX * sin - unitY * cos;
-      const rightY = unitY * sin + unitX * cos;
-      sink.moveTo(previousX + leftX * previousRadius, previousY + leftY * previousRadius);
-      sink.lineTo(x + leftX * radius, y + leftY * radius);
-      sink.lineTo(x + rightX * radius, y + rightY * radius);
-      sink.lineTo(previousX + rightX * previousRadius, previousY + rightY * previousRadius);
-      sink.close();
-    }
-    previousX = x;
-    previousY = y;
-    previousRadius = radius;
+  function finishRun(): void {
+    if (previous) sink.addCircle(previous.x, previous.y, previous.radius);
+    if (leftEdge.length === 0) return;
+    [...leftEdge, ...rightEdge.reverse()].forEach(({ x, y }, index) =>
+      index === 0 ? sink.moveTo(x, y) : sink.lineTo(x, y),
+    );
+    sink.close();
+    leftEdge = [];
+    rightEdge = [];
   }
+
+  function extendRun(circle: Circle, { leftNormal, rightNormal }: Tangents): void {
+    leftEdge.push(offsetPoint(circle, leftNormal));
+    rightEdge.push(offsetPoint(circle, rightNormal));
+  }
+
+  for (let offset = 0; offset < points.length; offset += VALUES_PER_POINT) {
+    const { x, y, widthPt } = readPoint(points, offset);
+    const circle = { x, y, radius: getPassWidthPt(pass, widthPt) / 2 };
+    const tangents: Tangents | null =
+      previous && !startsSubpath(points, offset) ? getTangents(previous, circle) : null;
+    const isSmooth =
+      previous &&
+      tangents &&
+      previousTangents &&
+      isSmoothEdge(previous, circle, previousTangents.leftNormal, tangents.leftNormal) &&
+      isSmoothEdge(previous, circle, previousTangents.rightNormal, tangents.rightNormal);
+    if (!isSmooth) finishRun();
+    if (previous && tangents) {
+      if (!isSmooth) extendRun(previous, tangents);
+      extendRun(circle, tangents);
+    }
+    previous = circle;
+    previousTangents = tangents;
+  }
+  finishRun();
 }
