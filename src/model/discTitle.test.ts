@@ -13,5 +13,5 @@ test('the default title follows the highest number in use', () => {
 });
 
 test('a title that is taken gets the first free number', () => {
-  expect(createUniqueTitle('Harbour', ['Harbour', 'Harbour 2'])).toBe('Harbour 3');
+  expect(createUniqueTitle('Harbour', ['Harbour', 'Harbour (2)'])).toBe('Harbour (3)');
 });

@@ -14,12 +14,12 @@ export function createDefaultTitle(existingTitles: readonly string[]): string {
   return `Disc ${Math.max(0, ...numbers) + 1}`;
 }
 
-/** Returns `title`, or "title 2", "title 3" and so on if it is in `existingTitles`. */
+/** Returns `title`, or "title (2)", "title (3)" and so on if it is in `existingTitles`. */
 export function createUniqueTitle(title: string, existingTitles: readonly string[]): string {
   const takenTitles = new Set(existingTitles);
   let uniqueTitle = title;
   for (let number = 2; takenTitles.has(uniqueTitle); number += 1) {
-    uniqueTitle = `${title} ${number}`;
+    uniqueTitle = `${title} (${number})`;
   }
   return uniqueTitle;
 }

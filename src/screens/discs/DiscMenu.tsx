@@ -11,8 +11,11 @@ import { deleteDisc, duplicateDisc, renameDisc } from '../../store/persistence/l
 import type { DiscOperation } from '../../store/persistence/operations';
 import type { ButtonProps } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
+import { useWindowClass } from '../../ui/useWindowClass';
 import { TitleField } from './TitleField';
 import { useDiscOperation } from './useDiscOperation';
+
+const SHARE_EXPLANATION = 'Share makes a disc file to keep as a backup or open on another device.';
 
 interface DiscMenuProps {
   readonly summary: DiscSummary;
@@ -24,6 +27,7 @@ interface DiscMenuProps {
  * present a dialog or the share sheet while another dialog is being dismissed.
  */
 export function DiscMenu({ summary: { id, title }, onClose }: DiscMenuProps): ReactElement {
+  const { isShort } = useWindowClass();
   const { pendingKey, runOperation } = useDiscOperation();
   /** Null until Rename is chosen. */
   const [titleText, setTitleText] = useState<string | null>(null);
@@ -67,7 +71,7 @@ export function DiscMenu({ summary: { id, title }, onClose }: DiscMenuProps): Re
   return (
     <Dialog
       title={title}
-      message="Share makes a disc file to keep as a backup or open on another device."
+      message={isShort ? undefined : SHARE_EXPLANATION}
       actions={actions.map((action) => ({
         variant: 'secondary',
         isDisabled: pendingKey !== null,

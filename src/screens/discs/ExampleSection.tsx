@@ -34,7 +34,7 @@ export function ExampleSection({ busyTitle, onOpen }: ExampleSectionProps): Reac
           Examples
         </AppText>
         <AppText variant="footnote" color="textMuted">
-          Open one to get your own copy to take apart.
+          Open one to get your own copy to edit and play.
         </AppText>
       </View>
       <View style={styles.tiles}>

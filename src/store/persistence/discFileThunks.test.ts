@@ -1,6 +1,9 @@
+import { buildDisc, buildStroke } from '../../../test/storage/discBuilders';
 import { launchStore } from '../../../test/storage/launchStore';
 import { EXAMPLE_DISCS } from '../../model/examples/exampleDiscs';
+import { IDENTITY } from '../../model/transform';
 import { renderLayers } from '../../rendering/renderLayers';
+import { serializeDiscFile } from '../../storage/discFile/serializeDiscFile';
 import { importDisc, shareDisc } from './discFileThunks';
 import { renameDisc } from './libraryThunks';
 import { openDisc, openExample } from './switchThunks';
@@ -72,4 +75,20 @@ test('a file of 50 MB is refused without being read', async () => {
 
   expect(onRejected).toHaveBeenCalledWith(expect.stringContaining('under 50 MB'));
   expect(readBytes).not.toHaveBeenCalled();
+});
+
+test('a disc with extreme transforms imports and gets a thumbnail', async () => {
+  const app = await launchStore();
+  const strokes = [1e300, 1e30, 1e7, 1e-300].map((value) =>
+    buildStroke({
+      brush: 'glow',
+      transform: { ...IDENTITY, scale: value, rotationDeg: value, dx: value },
+    }),
+  );
+  app.services.documentPicker.queueFile(await serializeDiscFile(buildDisc(strokes)));
+
+  await app.dispatch(importDisc(jest.fn()));
+  await app.waitForAutosave();
+
+  expect(app.database.query('SELECT discId FROM thumbnails')).toHaveLength(1);
 });
