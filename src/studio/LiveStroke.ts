@@ -1,13 +1,13 @@
 import { getBrushPasses } from '../model/brushPasses';
-import { createId } from '../model/createId';
-import { createGeometry } from '../model/geometry';
 import { VALUES_PER_POINT } from '../model/records';
 import type { Layer, Point, Stroke } from '../model/records';
 import type { Settings } from '../model/settings';
 import { stabilizePoint } from '../model/stabilizePoint';
 import { getStrokeWidthPt, StrokeBuilder } from '../model/StrokeBuilder';
 import type { StrokeOptions, StrokeSample } from '../model/StrokeBuilder';
-import { getDistance, IDENTITY } from '../model/transform';
+import { StrokeSplitter } from '../model/StrokeSplitter';
+import { hasSameSymmetry } from '../model/symmetry';
+import { getDistance } from '../model/transform';
 import type { LivePaint } from '../rendering/LiveRaster';
 import type { Turntable } from './Turntable';
 
@@ -20,7 +20,7 @@ const FIRST_PRESSURE_WINDOW_MS = 120;
 export class LiveStroke {
   paint: LivePaint;
 
-  private readonly id = createId();
+  private readonly splitter: StrokeSplitter;
   private readonly options: StrokeOptions;
   private readonly startMs = performance.now();
   private builder: StrokeBuilder;
@@ -35,13 +35,14 @@ export class LiveStroke {
   /** `viewPoint` is in view space. */
   constructor(
     private viewPoint: Point,
-    readonly layer: Layer,
+    public layer: Layer,
     private readonly settings: Settings,
     private readonly turntable: Turntable,
     zoom: number,
   ) {
     const streakSeed = settings.tool === 'fling' ? Math.floor(this.startMs * 1000) : null;
     this.options = { streakSeed, zoom };
+    this.splitter = new StrokeSplitter(this.getAppearance());
     this.lastSample = this.createSample(viewPoint, this.startMs);
     this.earlySamples = [this.lastSample];
     this.builder = new StrokeBuilder(this.lastSample, this.options);
@@ -89,15 +90,17 @@ export class LiveStroke {
     this.builder.finish();
   }
 
-  /** The stroke as far as it has been drawn. Its id is the same on every call. */
-  createStroke(): Stroke {
-    return {
-      id: this.id,
-      geometry: createGeometry(this.builder.values),
-      transform: IDENTITY,
-      groupId: null,
-      ...this.getAppearance(),
-    };
+  /** The stroke as far as it has been drawn: one record, or several if it is very long. */
+  createStrokes(): Stroke[] {
+    return this.splitter.createStrokes(this.builder.values);
+  }
+
+  /** Follows a change to the layer's symmetry that another finger makes during the stroke. */
+  updateLayer(layers: readonly Layer[]): void {
+    const layer = layers.find(({ id }) => id === this.layer.id);
+    if (!layer || hasSameSymmetry(layer, this.layer)) return;
+    this.layer = layer;
+    this.paint = this.createPaint();
   }
 
   private getAppearance(): Pick<Stroke, 'brush' | 'colorIndex'> {

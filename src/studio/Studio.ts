@@ -68,6 +68,7 @@ export class Studio {
       autoDirection: settings.spinDirection,
       isPaused,
     });
+    for (const live of this.pointers.getLiveStrokes()) live.updateLayer(disc.layers);
     this.updateScene();
     this.rasters.setSelection(state, this.turntable.getAngleDeg());
     this.invalidate();
@@ -79,7 +80,7 @@ export class Studio {
       .getLiveStrokes()
       .filter((live) => !live.paint.isEraser && live.getPointCount() > 0)
       .reduce<Drawing>(
-        (result, live) => addStrokes(result, live.layer.id, [live.createStroke()]),
+        (result, live) => addStrokes(result, live.layer.id, live.createStrokes()),
         this.state.disc,
       );
     const rotationDeg = normalizeAngleDeg(this.turntable.getAngleDeg());
@@ -137,7 +138,7 @@ export class Studio {
     this.events.emit({
       type: 'strokeFinished',
       layerId: live.layer.id,
-      stroke: live.createStroke(),
+      strokes: live.createStrokes(),
       isEraser,
     });
   }

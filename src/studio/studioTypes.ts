@@ -24,7 +24,7 @@ export interface StudioState {
 /** What the runtime reports to the store. None of these occurs per frame or per painted sample. */
 export type StudioEvent =
   | { type: 'strokeStarting' }
-  | { type: 'strokeFinished'; layerId: string; stroke: Stroke; isEraser: boolean }
+  | { type: 'strokeFinished'; layerId: string; strokes: readonly Stroke[]; isEraser: boolean }
   | { type: 'limitReached'; limitName: LimitName }
   | { type: 'strokePressed'; hit: StrokeHit }
   | { type: 'discTurnedByHand' }

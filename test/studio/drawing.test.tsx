@@ -25,6 +25,16 @@ test('a stroke in progress is on screen', async () => {
   expect(app.getStudioPixels().getHexAt(SHORT_STROKE_CENTER)).toBe(PAINT_HEX);
 });
 
+test('a mirror that is switched on mid-stroke applies to the stroke in progress', async () => {
+  const app = await launchApp();
+  await app.pointerDown(SHORT_STROKE[0]!);
+  await app.pointerDragTo(SHORT_STROKE[1]!);
+
+  await app.pressButton('V-Mirror');
+
+  expect(app.getStudioPixels().getHexAt({ ...SHORT_STROKE_CENTER, y: 40 })).toBe(PAINT_HEX);
+});
+
 test('the line reaches a finger that has stopped', async () => {
   const app = await launchApp();
   await app.pointerDown({ x: -100, y: 0 });

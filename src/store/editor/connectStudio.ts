@@ -17,12 +17,15 @@ function handleStudioEvent(event: StudioEvent): AppThunk {
         dispatch(completeHint('draw'));
         break;
       case 'strokeFinished': {
-        const { layerId, stroke, isEraser } = event;
+        const { layerId, strokes, isEraser } = event;
         dispatch(
           editDrawing((drawing) =>
             isEraser
-              ? eraseStrokes(drawing, layerId, stroke.geometry)
-              : addStrokes(drawing, layerId, [stroke]),
+              ? strokes.reduce(
+                  (result, { geometry }) => eraseStrokes(result, layerId, geometry),
+                  drawing,
+                )
+              : addStrokes(drawing, layerId, strokes),
           ),
         );
         break;
