@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { PointerType, usePanGesture } from 'react-native-gesture-handler';
 import type { GestureTouchEvent, PanGesture } from 'react-native-gesture-handler';
 
@@ -15,7 +16,9 @@ export function useDiscGesture(size: number): PanGesture {
   const getPosition = ({ x, y }: Point): Point => ({ x: x - size / 2, y: y - size / 2 });
 
   const handleDown = ({ changedTouches, pointerType }: GestureTouchEvent): void => {
-    const isStylus = pointerType === PointerType.STYLUS;
+    // Android sends this event before it updates `pointerType`, so the value is the previous
+    // gesture's. There the pressure in `onBegin` identifies the stylus.
+    const isStylus = Platform.OS !== 'android' && pointerType === PointerType.STYLUS;
     for (const touch of changedTouches) {
       studio.handleInput({
         type: 'down',
