@@ -1,5 +1,6 @@
 import { INITIAL_GESTURE_STATE } from '../gestures/gestureTypes';
 import type { GestureCommand, GestureInput } from '../gestures/gestureTypes';
+import { isRejectedPalm } from '../gestures/isRejectedPalm';
 import { reduceGesture } from '../gestures/reduceGesture';
 import { getActiveLayer } from '../model/disc';
 import { findStrokeAt } from '../model/findStrokeAt';
@@ -60,6 +61,11 @@ export class PointerController {
       for (const stroke of this.strokes.values()) stroke.sampleIfResting(timestampMs);
     }
     this.finishStrokesAtLimit();
+  }
+
+  discardStrokeIfPalm(pointerId: number, cancelMs: number): void {
+    const pointer = this.gestureState.pointers.find(({ id }) => id === pointerId);
+    if (pointer && isRejectedPalm(pointer, cancelMs)) this.strokes.delete(pointerId);
   }
 
   /** Lifts every pointer. What was painted stays. */

@@ -111,6 +111,12 @@ export class Studio {
     this.invalidate();
   }
 
+  /** The system has cancelled the pointer. What it painted stays, unless it was a palm. */
+  cancelPointer(pointerId: number): void {
+    this.pointers.discardStrokeIfPalm(pointerId, performance.now());
+    this.handleInput({ type: 'up', pointerId });
+  }
+
   /** Finishes the strokes in progress, as if every pointer had lifted. */
   releasePointers(): void {
     this.pointers.releasePointers();

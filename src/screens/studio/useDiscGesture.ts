@@ -33,8 +33,12 @@ export function useDiscGesture(size: number): PanGesture {
       studio.handleInput({ type: 'move', pointerId: touch.id, position: getPosition(touch) });
     }
   };
-  const handleUp = ({ changedTouches }: GestureTouchEvent): void => {
-    for (const touch of changedTouches) studio.handleInput({ type: 'up', pointerId: touch.id });
+  const handleUp = (event: GestureTouchEvent): void => {
+    handleMove(event);
+    for (const { id } of event.changedTouches) studio.handleInput({ type: 'up', pointerId: id });
+  };
+  const handleCancel = ({ changedTouches }: GestureTouchEvent): void => {
+    for (const { id } of changedTouches) studio.cancelPointer(id);
   };
   const handlePressure = ({ stylusData }: { stylusData?: { pressure: number } }): void => {
     if (stylusData) studio.handleInput({ type: 'pressure', pressure: stylusData.pressure });
@@ -48,11 +52,8 @@ export function useDiscGesture(size: number): PanGesture {
     cancelsJSResponder: false,
     onTouchesDown: handleDown,
     onTouchesMove: handleMove,
-    onTouchesUp: (event) => {
-      handleMove(event);
-      handleUp(event);
-    },
-    onTouchesCancel: handleUp,
+    onTouchesUp: handleUp,
+    onTouchesCancel: handleCancel,
     onBegin: handlePressure,
     onUpdate: handlePressure,
   });
