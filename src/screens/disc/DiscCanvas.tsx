@@ -1,6 +1,6 @@
 import { Canvas, Picture, Skia } from '@shopify/react-native-skia';
 import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
-import { memo, useEffect, useEffectEvent, useState } from 'react';
+import { memo, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -34,11 +34,37 @@ function recordPicture(size: number, draw: (canvas: SkCanvas) => void): SkPictur
 }
 
 /** Runs on the UI thread, which reads the picture, so that it never meets a disposed one. */
-function replacePicture(sharedPicture: SharedValue<SkPicture>, picture: SkPicture): void {
+function replacePicture(
+  sharedPicture: SharedValue<SkPicture>,
+  picture: SkPicture,
+  disposesPrevious: boolean,
+): void {
   'worklet';
   const previousPicture = sharedPicture.get();
   sharedPicture.set(picture);
-  previousPicture.dispose();
+  if (disposesPrevious) previousPicture.dispose();
+}
+
+/** Returns the value for Skia's `Picture`, and a function that shows a picture and takes it over. */
+function useSharedPicture(): [SharedValue<SkPicture>, (picture: SkPicture) => void] {
+  const [blankPicture] = useState(() => recordPicture(1, () => {}));
+  const sharedPicture = useSharedValue(blankPicture);
+  const isBlank = useRef(true);
+
+  // The blank picture is never disposed. Shortly after mounting, a Canvas reads its picture on the
+  // JavaScript thread, and it stays empty for good if the UI thread disposes that one meanwhile.
+  const showPicture = useCallback(
+    (picture: SkPicture) => {
+      scheduleOnUI(replacePicture, sharedPicture, picture, !isBlank.current);
+      isBlank.current = picture === blankPicture;
+    },
+    [sharedPicture, blankPicture],
+  );
+
+  // The last picture holds the rasters' pixels, so it is released when the canvas goes away.
+  useEffect(() => () => showPicture(blankPicture), [showPicture, blankPicture]);
+
+  return [sharedPicture, showPicture];
 }
 
 // Memoized, because rendering a Canvas again records its whole scene graph again.
@@ -67,8 +93,7 @@ export function DiscCanvas({
   const { studio } = useAppContext();
   const theme = useTheme();
   const rimColors = hasRim ? theme.rimColors : null;
-  const [blankPicture] = useState(() => recordPicture(1, () => {}));
-  const sharedPicture = useSharedValue(blankPicture);
+  const [sharedPicture, showPicture] = useSharedPicture();
   const getFrameAngleDeg = useEffectEvent(
     (timestampMs: number) =>
       getAngleDeg?.(timestampMs) ?? studio.turntable.getAngleDeg(timestampMs),
@@ -84,27 +109,12 @@ export function DiscCanvas({
       if (angleDeg === shownFrame.angleDeg && revision === shownFrame.revision) return;
       shownFrame = { angleDeg, revision };
       const view = { variant, size, angleDeg, rimColors, pixelRatio: PixelRatio.get() };
-      scheduleOnUI(
-        replacePicture,
-        sharedPicture,
-        recordPicture(size, (canvas) => studio.drawDisc(canvas, view)),
-      );
+      showPicture(recordPicture(size, (canvas) => studio.drawDisc(canvas, view)));
     });
-  }, [studio, sharedPicture, size, variant, rimColors, isAnimating, isPaused]);
+  }, [studio, showPicture, size, variant, rimColors, isAnimating, isPaused]);
 
   // Any prop, `getAngleDeg` included, may have changed the picture.
   useEffect(() => studio.requestFrame());
-
-  // The last picture holds the rasters' pixels, so it is released when the canvas goes away.
-  useEffect(
-    () => () =>
-      scheduleOnUI(
-        replacePicture,
-        sharedPicture,
-        recordPicture(1, () => {}),
-      ),
-    [sharedPicture],
-  );
 
   return (
     <View
