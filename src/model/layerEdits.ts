@@ -64,6 +64,7 @@ export function duplicateLayer(drawing: Drawing, layerId: string): Drawing {
 
 export function deleteLayer(drawing: Drawing, layerId: string): Drawing {
   const index = findLayerIndex(drawing, layerId);
+  if (index < 0) return drawing;
   const remainingLayers = drawing.layers.filter((layer) => layer.id !== layerId);
   const layers = remainingLayers.length > 0 ? remainingLayers : [createLayer()];
   const isActive = drawing.activeLayerId === layerId;
@@ -75,7 +76,8 @@ export function deleteLayer(drawing: Drawing, layerId: string): Drawing {
 
 export function reorderLayer(drawing: Drawing, layerId: string, targetIndex: number): Drawing {
   const index = findLayerIndex(drawing, layerId);
-  if (index === targetIndex || !drawing.layers[targetIndex]) return drawing;
+  // Undo can remove a layer while another finger drags its tile.
+  if (index < 0 || index === targetIndex || !drawing.layers[targetIndex]) return drawing;
   const layers = drawing.layers.filter((layer) => layer.id !== layerId);
   layers.splice(targetIndex, 0, drawing.layers[index]!);
   return { layers, activeLayerId: drawing.activeLayerId };
@@ -87,9 +89,11 @@ export function transformStroke(stroke: Stroke, transform: Transform): Stroke {
 
 /** Applies `transform`, which is in layer space, to every stroke. The mirror axes stay. */
 export function transformLayer(drawing: Drawing, layerId: string, transform: Transform): Drawing {
-  return updateLayer(drawing, layerId, (layer) => ({
-    strokes: layer.strokes.map((stroke) => transformStroke(stroke, transform)),
-  }));
+  return updateLayer(drawing, layerId, ({ strokes }) =>
+    strokes.length > 0
+      ? { strokes: strokes.map((stroke) => transformStroke(stroke, transform)) }
+      : {},
+  );
 }
 
 /** Turns each symmetric copy into a stroke. The copies of one stroke form a group. */

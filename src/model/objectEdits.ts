@@ -5,12 +5,12 @@ import type { Circle } from './geometry';
 import { transformStroke, updateLayer } from './layerEdits';
 import type { Drawing } from './layerEdits';
 import { assertWithinLimits, getCopyGrowth } from './limits';
-import { clamp } from './ranges';
 import type { Layer, Point, Stroke, Transform } from './records';
 import {
   clampScaleFactor,
   createMirroredRow,
   createRadialCopies,
+  findCopyTranslation,
   removeCoincidentCopies,
 } from './strokeCopies';
 import type { Motion } from './strokeCopies';
@@ -21,6 +21,7 @@ import {
   createScaling,
   createTranslation,
   invertTransform,
+  ORIGIN,
 } from './transform';
 
 /** Strokes of the active layer, as the user sees them. */
@@ -44,6 +45,8 @@ export interface ObjectEdit {
   readonly colorIndex: number | null;
   /** With `copy`, the other changes apply to the copy; otherwise copies follow the changes. */
   readonly duplication: Duplication;
+  /** Added to `offset` while `duplication` is `copy`. */
+  readonly copyOffset: Point;
   readonly radialCount: number;
   readonly motion: Motion;
   readonly rowAngleDeg: number;
@@ -51,11 +54,12 @@ export interface ObjectEdit {
 }
 
 export const EMPTY_OBJECT_EDIT: ObjectEdit = {
-  offset: { x: 0, y: 0 },
+  offset: ORIGIN,
   rotationDeg: 0,
   scaleFactor: 1,
   colorIndex: null,
   duplication: 'none',
+  copyOffset: ORIGIN,
   radialCount: 12,
   motion: 'none',
   rowAngleDeg: 0,
@@ -75,10 +79,10 @@ export function getSelectedStrokes(layer: Layer, selection: Selection): readonly
   return layer.strokes.filter(({ groupId }) => groupId === stroke.groupId);
 }
 
-/** A copy lands diagonally beside its source, toward the center so that it stays on the disc. */
-function getCopyOffset(bounds: Circle): Point {
-  const distancePt = clamp(bounds.radius, { min: 12, max: 24 });
-  return { x: bounds.x > 0 ? -distancePt : distancePt, y: bounds.y > 0 ? -distancePt : distancePt };
+/** Returns the `copyOffset` that puts a copy of the selection beside it. */
+export function findCopyOffset(layer: Layer, selection: Selection): Point {
+  const translation = findCopyTranslation(getSelectedStrokes(layer, selection), layer.strokes);
+  return applyTransform(selection.viewTransform, translation);
 }
 
 /** The bounds, in view space, of the edited object without its radial or row copies. */
@@ -89,7 +93,7 @@ export function getEditedBounds(
 ): Circle {
   const layerBounds = getGroupBounds(strokes);
   const bounds = { ...layerBounds, ...applyTransform(selection.viewTransform, layerBounds) };
-  const copyOffset = edit.duplication === 'copy' ? getCopyOffset(bounds) : { x: 0, y: 0 };
+  const copyOffset = edit.duplication === 'copy' ? edit.copyOffset : ORIGIN;
   return {
     x: bounds.x + copyOffset.x + edit.offset.x,
     y: bounds.y + copyOffset.y + edit.offset.y,

@@ -5,7 +5,7 @@ import type { NumberRange } from './ranges';
 export type ParsedNumber = { readonly value: number } | { readonly message: string };
 
 // Phone keyboards insert a typographic minus or dash for "-".
-const NUMBER_PATTERN = /^[-+−–]?(\d+[.,]?\d*|[.,]\d+)\s*°?$/;
+const NUMBER_PATTERN = /^[-+−–]?(\d+([.,]\d*)?|[.,]\d+)\s*°?$/;
 
 /** Reads what a user typed into a numeric field. A `step` of 1 allows integers only. */
 export function parseNumber(text: string, { min, max, step }: NumberRange): ParsedNumber {

@@ -27,6 +27,9 @@ const MAX_BOUNCE_PT = 80;
 const MIN_BOUNCE_RADIUS_PT = 30;
 const MIN_ROW_SPACING_PT = 12;
 const ROW_GAP_PT = 2;
+const COPY_DISTANCE_RANGE_PT = { min: 17, max: 34 };
+/** A power of 2 above `UNITS_PER_PT`, so that no stored coordinate is on a rounding boundary. */
+const KEY_UNITS_PER_PT = 1024;
 
 function copyStrokes(strokes: readonly Stroke[], transform: Transform): Stroke[] {
   return strokes.map((stroke) => ({ ...transformStroke(stroke, transform), id: createId() }));
@@ -135,7 +138,7 @@ function getAppearanceKey(stroke: Stroke): string {
   const [a, b, c, d] = getMatrix(stroke.transform);
   // A dot looks the same at every rotation.
   const shape = getPointCount(stroke.geometry) === 1 ? [stroke.transform.scale] : [a, b, c, d];
-  const roundedValues = [x, y, ...shape].map((value) => Math.round(value * 1000));
+  const roundedValues = [x, y, ...shape].map((value) => Math.round(value * KEY_UNITS_PER_PT));
   return [stroke.geometry.id, stroke.colorIndex, ...roundedValues].join();
 }
 
@@ -154,4 +157,28 @@ export function removeCoincidentCopies(
     keys.add(key);
     return true;
   });
+}
+
+/**
+ * Returns the translation that puts a copy of `strokes` visibly beside them: along the diagonal
+ * across which they are narrower, toward the center, and past their earlier copies.
+ */
+export function findCopyTranslation(
+  strokes: readonly Stroke[],
+  existingStrokes: readonly Stroke[],
+): Point {
+  const getWidthPt = (angleDeg: number): number => {
+    const { min, max } = getExtent(strokes, rotatePoint({ x: 1, y: 0 }, angleDeg));
+    return Math.round(max - min);
+  };
+  const bounds = getGroupBounds(strokes);
+  const axisDeg = getWidthPt(45) <= getWidthPt(135) ? 45 : 135;
+  const isOutward = rotatePoint(bounds, -axisDeg).x > 0;
+  const stepPt = clamp(bounds.radius, COPY_DISTANCE_RANGE_PT) * (isOutward ? -1 : 1);
+  for (let stepCount = 1; ; stepCount += 1) {
+    const { x, y } = rotatePoint({ x: stepPt * stepCount, y: 0 }, axisDeg);
+    const copy = transformStroke(strokes[0]!, createTranslation(x, y));
+    const leavesDisc = getDistance(ORIGIN, { x: bounds.x + x, y: bounds.y + y }) > DISC_RADIUS_PT;
+    if (leavesDisc || removeCoincidentCopies([copy], existingStrokes).length > 0) return { x, y };
+  }
 }

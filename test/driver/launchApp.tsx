@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus, Dimensions } from 'react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { createRootComponent } from '../../src/app/createApp';
 import { getActiveLayer } from '../../src/model/disc';
@@ -26,6 +27,10 @@ export const SHORT_STROKE_CENTER = { x: 90, y: -40 };
 const RASTER_SIZE_PX = 360;
 const PHONE_WINDOW = { width: 390, height: 844 };
 const CONTROL_ROLES = /^(button|switch|radio|checkbox)$/;
+
+// react-native-sortables causes two warnings: its hooks pass dependency arrays meant for the web,
+// and the test renderer's scroll view has no native tag.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 const databases = new Set<FakeServices['database']>();
 let killRunningApp = async () => {};

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { getActiveLayer } from '../../model/disc';
-import { reorderLayer, transformLayer, updateLayer } from '../../model/layerEdits';
+import { reorderLayer, transformLayer, transformStroke, updateLayer } from '../../model/layerEdits';
 import type { Drawing } from '../../model/layerEdits';
 import { assertWithinLimits, LimitError } from '../../model/limits';
 import type { LimitName } from '../../model/limits';
@@ -82,16 +82,48 @@ export const selectSelectedStrokes = createAppSelector(
   LATEST_ONLY,
 );
 
+/** The number of steps in one cycle of the animated preview, or null while there is none. */
+export function selectMotionStepCount({ editor: { panel } }: RootState): number | null {
+  const isAnimated =
+    panel?.kind === 'object' && panel.tool === 'radial' && panel.edit.motion !== 'none';
+  return isAnimated ? panel.edit.radialCount : null;
+}
+
+/** Turning the copies by whole steps plays their motion in place, as Strobe will. */
+const selectHighlightedStrokes = createAppSelector(
+  [
+    selectPreview,
+    selectSelectedStrokes,
+    selectMotionStepCount,
+    (state) => state.editor.motionStepIndex,
+  ],
+  ({ editedStrokes }, selectedStrokes, stepCount, stepIndex): readonly Stroke[] | null => {
+    if (!editedStrokes || stepCount === null) return editedStrokes ?? selectedStrokes;
+    const rotation = createRotation((360 * stepIndex) / stepCount);
+    return editedStrokes.map((stroke) => transformStroke(stroke, rotation));
+  },
+  LATEST_ONLY,
+);
+
 export const selectStudioState = createAppSelector(
   [
     selectDisc,
     selectPreview,
     selectSelectedStrokes,
+    selectHighlightedStrokes,
     (state) => state.settings,
     (state) => state.editor,
     (state) => state.lifecycle.isForeground,
   ],
-  (disc, preview, selectedStrokes, settings, editor, isForeground): StudioState => {
+  (
+    disc,
+    preview,
+    selectedStrokes,
+    highlightedStrokes,
+    settings,
+    editor,
+    isForeground,
+  ): StudioState => {
     const { panel, viewport, isStudioVisible } = editor;
     const isDragMode =
       panel?.kind === 'object' || panel?.kind === 'layer' || panel?.kind === 'zoom';
@@ -103,7 +135,7 @@ export const selectStudioState = createAppSelector(
       viewport,
       gestureMode: isDragMode ? 'drag' : 'paint',
       isPaused: isDragMode || !isStudioVisible || !isForeground,
-      selectedStrokes: preview.editedStrokes ?? selectedStrokes,
+      selectedStrokes: highlightedStrokes,
       resizeBounds:
         isResizing && selectedStrokes
           ? getEditedBounds(selectedStrokes, panel.selection, panel.edit)

@@ -48,9 +48,16 @@ export interface EditorState {
   readonly panel: Panel | null;
   readonly viewport: Viewport;
   readonly isStudioVisible: boolean;
+  /** Counts the steps of the animated preview of a Planets motion. */
+  readonly motionStepIndex: number;
 }
 
-const INITIAL_STATE: EditorState = { panel: null, viewport: FULL_VIEWPORT, isStudioVisible: false };
+const INITIAL_STATE: EditorState = {
+  panel: null,
+  viewport: FULL_VIEWPORT,
+  isStudioVisible: false,
+  motionStepIndex: 0,
+};
 
 const editorSlice = createSlice({
   name: 'editor',
@@ -58,6 +65,9 @@ const editorSlice = createSlice({
   reducers: {
     panelChanged(state, action: PayloadAction<Panel | null>) {
       state.panel = action.payload;
+    },
+    motionStepped(state) {
+      state.motionStepIndex += 1;
     },
     viewportChanged(state, action: PayloadAction<Partial<Viewport>>) {
       state.viewport = clampViewport({ ...state.viewport, ...action.payload });
@@ -78,5 +88,6 @@ const editorSlice = createSlice({
       }),
 });
 
-export const { panelChanged, viewportChanged, studioVisibilityChanged } = editorSlice.actions;
+export const { panelChanged, motionStepped, viewportChanged, studioVisibilityChanged } =
+  editorSlice.actions;
 export const editorReducer = editorSlice.reducer;

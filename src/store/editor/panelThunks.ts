@@ -1,14 +1,21 @@
 import type { StrokeHit } from '../../model/findStrokeAt';
 import { findLayerIndex } from '../../model/layerEdits';
-import { deleteSelection, EMPTY_OBJECT_EDIT } from '../../model/objectEdits';
+import type { Drawing } from '../../model/layerEdits';
+import {
+  deleteSelection,
+  EMPTY_OBJECT_EDIT,
+  findCopyOffset,
+  getSelectedStrokes,
+} from '../../model/objectEdits';
 import type { Duplication } from '../../model/objectEdits';
 import { getSymmetryTransforms } from '../../model/symmetry';
 import { composeTransforms, createRotation, ORIGIN } from '../../model/transform';
 import type { AppThunk } from '../createStore';
-import { selectActiveLayer, selectPreview, selectSelectedStrokes } from './editorSelectors';
+import { editUndone, layerSelected } from '../documentSlice';
+import { selectActiveLayer, selectPreview } from './editorSelectors';
 import { panelChanged } from './editorSlice';
 import type { LayerPanel, ObjectPanel, ObjectTool } from './editorSlice';
-import { editDrawing } from './editThunks';
+import { editDrawing, reportLimit } from './editThunks';
 
 const SUGGESTED_RADIAL_COUNT = 6;
 
@@ -29,32 +36,40 @@ export function openObjectPanel({ stroke, symmetryTransform }: StrokeHit): AppTh
   };
 }
 
-/** Selects the next object down in draw order, or the top one: selection without a long-press. */
+/**
+ * Selects the next object down in draw order, or the top one: selection without a long-press. The
+ * pending changes are committed first.
+ */
 export function selectNextObject(): AppThunk {
   return (dispatch, getState) => {
-    const layer = selectActiveLayer(getState());
     const { panel } = getState().editor;
-    const selectedStrokes = new Set(selectSelectedStrokes(getState()));
-    const startIndex = layer.strokes.findIndex(
-      ({ id }) => panel?.kind === 'object' && id === panel.selection.strokeId,
-    );
+    const selection = panel?.kind === 'object' ? panel.selection : null;
+    dispatch(commitPreview());
+    const layer = selectActiveLayer(getState());
+    if (!layer.isVisible) return;
+
+    const selectedStrokes = new Set(selection && getSelectedStrokes(layer, selection));
+    const startIndex = layer.strokes.findIndex(({ id }) => id === selection?.strokeId);
     const candidates = [
       ...layer.strokes.slice(startIndex + 1),
       ...layer.strokes.slice(0, startIndex + 1),
-    ];
-    const stroke = candidates.reverse().find((candidate) => !selectedStrokes.has(candidate));
+    ].reverse();
+    const stroke = candidates.find((candidate) => !selectedStrokes.has(candidate)) ?? candidates[0];
     const symmetryTransform = getSymmetryTransforms(layer)[0]!;
     if (stroke) dispatch(openObjectPanel({ stroke, symmetryTransform }));
   };
 }
 
 /** A tool that makes copies replaces the copies of the previous one; other changes are kept. */
-export function chooseObjectTool(
-  panel: ObjectPanel,
-  tool: ObjectTool,
-): ReturnType<typeof panelChanged> {
-  const duplication = DUPLICATION_BY_TOOL[tool] ?? panel.edit.duplication;
-  return panelChanged({ ...panel, tool, edit: { ...panel.edit, duplication } });
+export function chooseObjectTool(panel: ObjectPanel, tool: ObjectTool): AppThunk {
+  return (dispatch, getState) => {
+    const duplication = DUPLICATION_BY_TOOL[tool] ?? panel.edit.duplication;
+    const copyOffset =
+      tool === 'copy'
+        ? findCopyOffset(selectActiveLayer(getState()), panel.selection)
+        : panel.edit.copyOffset;
+    dispatch(panelChanged({ ...panel, tool, edit: { ...panel.edit, duplication, copyOffset } }));
+  };
 }
 
 export function deleteSelectedObject({ selection }: ObjectPanel): AppThunk<boolean> {
@@ -63,6 +78,7 @@ export function deleteSelectedObject({ selection }: ObjectPanel): AppThunk<boole
 
 export function openLayerPanel(): AppThunk {
   return (dispatch, getState, { studio }) => {
+    dispatch(commitPreview());
     const layer = selectActiveLayer(getState());
     const panel: LayerPanel = {
       kind: 'layer',
@@ -89,10 +105,43 @@ export function openRadialPanel(): AppThunk {
   };
 }
 
-/** Commits the preview as one undo step and closes the panel. */
-export function confirmPanel(): AppThunk {
+/** Commits the open panel's pending changes, if any, as one undo step, or reports their limit. */
+export function commitPreview(): AppThunk {
   return (dispatch, getState) => {
-    const { drawing } = selectPreview(getState());
-    if (dispatch(editDrawing(() => drawing))) dispatch(panelChanged(null));
+    const { drawing, limitName } = selectPreview(getState());
+    if (limitName) dispatch(reportLimit(limitName));
+    else dispatch(editDrawing(() => drawing));
+  };
+}
+
+export function confirmPanel(): AppThunk {
+  return (dispatch) => {
+    dispatch(commitPreview());
+    dispatch(panelChanged(null));
+  };
+}
+
+// The controls behind the next three thunks stay available beside an open panel. They commit its
+// pending changes first, so that only Cancel and Back discard what the user sees.
+
+export function editAfterPreview(edit: (drawing: Drawing) => Drawing): AppThunk {
+  return (dispatch) => {
+    dispatch(commitPreview());
+    dispatch(editDrawing(edit));
+  };
+}
+
+export function selectLayer(layerId: string): AppThunk {
+  return (dispatch) => {
+    dispatch(commitPreview());
+    dispatch(layerSelected(layerId));
+  };
+}
+
+/** Takes back the pending changes if there are any, and otherwise the last edit. */
+export function undoEdit(): AppThunk {
+  return (dispatch) => {
+    dispatch(commitPreview());
+    dispatch(editUndone());
   };
 }

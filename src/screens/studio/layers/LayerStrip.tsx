@@ -2,14 +2,14 @@ import Merge from 'lucide-react-native/icons/merge';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { LogBox, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { shallowEqual } from 'react-redux';
 
 import { addLayer, findLayerIndex, reorderLayer } from '../../../model/layerEdits';
 import { selectDisc } from '../../../store/editor/editorSelectors';
-import { editDrawing } from '../../../store/editor/editThunks';
+import { confirmPanel, editAfterPreview } from '../../../store/editor/panelThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { IconButton } from '../../../ui/Button';
 import { useHaptics } from '../../../ui/haptics';
@@ -17,6 +17,10 @@ import { createThemedStyles, SPACING } from '../../../ui/theme';
 import { ToolButton } from '../../../ui/ToolButton';
 import { useAppNavigation } from '../../navigation';
 import { LAYER_TILE_HEIGHT, LAYER_TILE_WIDTH, LayerTile } from './LayerTile';
+
+// react-native-sortables 1.10 passes dependency arrays to Reanimated's hooks for its web build.
+// Reanimated 4.7 ignores them on a phone and warns about each in a development build.
+LogBox.ignoreLogs(['[Reanimated] Dependencies should only be used on the web']);
 
 const TILE_GAP = 6;
 
@@ -69,7 +73,7 @@ function LayerList({ isVertical }: { readonly isVertical: boolean }): ReactEleme
         itemExiting={null}
         onDragStart={() => haptics.playHaptic('impact')}
         onDragEnd={({ key, toIndex }) =>
-          dispatch(editDrawing((drawing) => reorderLayer(drawing, key, toIndex)))
+          dispatch(editAfterPreview((drawing) => reorderLayer(drawing, key, toIndex)))
         }
       />
     </Animated.ScrollView>
@@ -81,6 +85,11 @@ export function LayerStrip({ isVertical }: { readonly isVertical: boolean }): Re
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const canMerge = useAppSelector((state) => selectDisc(state).layers.length > 1);
+  const openMergeSheet = (): void => {
+    // The sheet reads the layers once, when it mounts.
+    dispatch(confirmPanel());
+    navigation.navigate('Merge');
+  };
   return (
     <View style={isVertical ? styles.column : styles.row}>
       <LayerList isVertical={isVertical} />
@@ -89,14 +98,14 @@ export function LayerStrip({ isVertical }: { readonly isVertical: boolean }): Re
           label="Add layer"
           icon={Plus}
           variant="quiet"
-          onPress={() => dispatch(editDrawing(addLayer))}
+          onPress={() => dispatch(editAfterPreview(addLayer))}
           style={styles.addButton}
         />
         <ToolButton
           label="Merge"
           icon={Merge}
           isDisabled={!canMerge}
-          onPress={() => navigation.navigate('Merge')}
+          onPress={openMergeSheet}
           style={styles.mergeButton}
         />
       </View>

@@ -6,11 +6,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { findLayerIndex } from '../../../model/layerEdits';
-import { layerSelected } from '../../../store/documentSlice';
 import { selectDisc } from '../../../store/editor/editorSelectors';
 import { toggleLayerFlag } from '../../../store/editor/editThunks';
 import { completeHint } from '../../../store/editor/hints';
-import { openLayerPanel } from '../../../store/editor/panelThunks';
+import { commitPreview, openLayerPanel, selectLayer } from '../../../store/editor/panelThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { AppText } from '../../../ui/AppText';
 import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, useTheme } from '../../../ui/theme';
@@ -34,9 +33,13 @@ export function LayerTile({ layerId }: { readonly layerId: string }): ReactEleme
 
   const EyeIcon = layer.isVisible ? Eye : EyeOff;
   const handlePress = (): void => {
-    if (!isActive) return void dispatch(layerSelected(layerId));
+    if (!isActive) return void dispatch(selectLayer(layerId));
     dispatch(openLayerPanel());
     dispatch(completeHint('layer'));
+  };
+  const toggleVisibility = (): void => {
+    dispatch(commitPreview());
+    dispatch(toggleLayerFlag(layerId, 'isVisible'));
   };
   return (
     <View style={[styles.tile, isActive && styles.activeTile]}>
@@ -59,7 +62,7 @@ export function LayerTile({ layerId }: { readonly layerId: string }): ReactEleme
       <Touchable
         label={`${layer.isVisible ? 'Hide' : 'Show'} layer ${index + 1}`}
         accessibilityShowsLargeContentViewer={false}
-        onPress={() => dispatch(toggleLayerFlag(layerId, 'isVisible'))}
+        onPress={toggleVisibility}
         style={styles.eyeButton}
       >
         <AppText variant="caption" color={isActive ? 'text' : 'textMuted'} style={styles.number}>

@@ -13,7 +13,7 @@ import { selectActiveLayer, selectDisc } from '../../../store/editor/editorSelec
 import { panelChanged } from '../../../store/editor/editorSlice';
 import type { LayerPanel } from '../../../store/editor/editorSlice';
 import { editDrawing } from '../../../store/editor/editThunks';
-import { confirmPanel, selectNextObject } from '../../../store/editor/panelThunks';
+import { editAfterPreview, selectNextObject } from '../../../store/editor/panelThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { IconButton } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
@@ -35,15 +35,6 @@ export function LayerMenu({ panel }: { readonly panel: LayerPanel }): ReactEleme
   const hasOtherLayers = useAppSelector((state) => selectDisc(state).layers.length > 1);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
-  // Both actions leave the menu, so they keep the pending changes rather than dropping them.
-  const duplicate = (): void => {
-    dispatch(confirmPanel());
-    dispatch(editDrawing((drawing) => duplicateLayer(drawing, layer.id)));
-  };
-  const selectObject = (): void => {
-    dispatch(confirmPanel());
-    dispatch(selectNextObject());
-  };
   return (
     <PanelFrame
       title={`Layer ${layerNumber}`}
@@ -57,7 +48,13 @@ export function LayerMenu({ panel }: { readonly panel: LayerPanel }): ReactEleme
       }
       tools={
         <>
-          <PanelTool label="Duplicate" icon={Copy} onPress={duplicate} />
+          <PanelTool
+            label="Duplicate"
+            icon={Copy}
+            onPress={() =>
+              dispatch(editAfterPreview((drawing) => duplicateLayer(drawing, layer.id)))
+            }
+          />
           {TOOLS.map(({ tool, ...buttonProps }) => (
             <PanelTool
               key={tool}
@@ -72,8 +69,8 @@ export function LayerMenu({ panel }: { readonly panel: LayerPanel }): ReactEleme
             label="Select an object"
             caption="Select"
             icon={MousePointerClick}
-            isDisabled={layer.strokes.length === 0}
-            onPress={selectObject}
+            isDisabled={!layer.isVisible || layer.strokes.length === 0}
+            onPress={() => dispatch(selectNextObject())}
           />
         </>
       }

@@ -18,6 +18,7 @@ import { IconButton } from '../../../ui/Button';
 import { ObjectToolControls } from './ObjectToolControls';
 import { PanelFrame } from './PanelFrame';
 import { PanelTool } from './PanelTool';
+import { useMotionPreview } from './useMotionPreview';
 
 const TOOLS: Record<ObjectTool, { label: string; icon: LucideIcon }> = {
   copy: { label: 'Copy', icon: Copy },
@@ -33,6 +34,7 @@ const TOOLS: Record<ObjectTool, { label: string; icon: LucideIcon }> = {
 export function ObjectMenu({ panel }: { readonly panel: ObjectPanel }): ReactElement | null {
   const dispatch = useAppDispatch();
   const strokes = useAppSelector(selectSelectedStrokes);
+  useMotionPreview();
   if (!strokes?.length) return null;
   return (
     <PanelFrame
