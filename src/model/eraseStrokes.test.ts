@@ -1,6 +1,11 @@
 import * as fc from 'fast-check';
 
-import { layerArbitrary, SEED, uniformGeometryArbitrary } from '../../test/editing/arbitraries';
+import {
+  createDecimalArbitrary,
+  createPointArbitrary,
+  layerArbitrary,
+  SEED,
+} from '../../test/editing/arbitraries';
 import {
   buildDot,
   buildDrawing,
@@ -113,9 +118,21 @@ test('cuts the source of a mirrored copy', () => {
 });
 
 describe('for any strokes, transforms and symmetry', () => {
+  /** The eraser moves near a point of the paint, so that most runs cut something. */
   function assertForAnyErasure(assertErasure: (layer: Layer, eraser: Geometry) => void) {
-    const property = fc.property(layerArbitrary, uniformGeometryArbitrary, assertErasure);
-    fc.assert(property, { seed: SEED, numRuns: 30 });
+    const property = fc.property(
+      layerArbitrary,
+      fc.nat(),
+      fc.array(createPointArbitrary(10), { minLength: 1, maxLength: 3 }),
+      createDecimalArbitrary(1, 12),
+      (layer, sampleSeed, offsets, widthPt) => {
+        const samples = samplePaint(layer);
+        const { x, y } = samples[sampleSeed % samples.length]!;
+        const points = offsets.map((offset) => ({ x: x + offset.x, y: y + offset.y, widthPt }));
+        assertErasure(layer, buildPolyline(points));
+      },
+    );
+    fc.assert(property, { seed: SEED, numRuns: 60 });
   }
 
   test('no paint remains under the eraser', () => {

@@ -41,7 +41,7 @@ const widthArbitrary = createDecimalArbitrary(1, 12);
 const pointsArbitrary = fc.array(createPointArbitrary(80), { minLength: 1, maxLength: 5 });
 
 /** A polyline of one width, as a finger draws it. */
-export const uniformGeometryArbitrary = fc
+const uniformGeometryArbitrary = fc
   .tuple(pointsArbitrary, widthArbitrary)
   .map(([points, widthPt]) => buildPolyline(points.map((point) => ({ ...point, widthPt }))));
 

@@ -1,7 +1,8 @@
+import { createId } from '../../src/model/createId';
 import { appendPoint, createGeometry, readPoint, startsSubpath } from '../../src/model/geometry';
 import type { StrokePoint } from '../../src/model/geometry';
 import { createLayer } from '../../src/model/disc';
-import { VALUES_PER_POINT } from '../../src/model/records';
+import { UNITS_PER_PT, VALUES_PER_POINT } from '../../src/model/records';
 import type { Geometry, Layer, Point, Stroke } from '../../src/model/records';
 import { applyTransform } from '../../src/model/transform';
 import { buildStroke } from '../storage/discBuilders';
@@ -54,4 +55,16 @@ export function listPoints(stroke: Stroke): StrokePoint[] {
 /** Matches a point within 0.005 pt of `expected` on each axis. */
 export function matchPoint({ x, y }: Point) {
   return expect.objectContaining({ x: expect.closeTo(x), y: expect.closeTo(y) });
+}
+
+/** A geometry of `pointCount` coincident points, for tests of the limits. */
+export function buildLargeStroke(pointCount: number): Stroke {
+  const points = new Int16Array(pointCount * VALUES_PER_POINT).fill(UNITS_PER_PT);
+  points[2] = -UNITS_PER_PT;
+  return buildStroke({ geometry: { id: createId(), points } });
+}
+
+/** `count` strokes that share the geometry of `stroke`. */
+export function repeatStroke(stroke: Stroke, count: number): Stroke[] {
+  return Array.from({ length: count }, () => ({ ...stroke, id: createId() }));
 }
