@@ -26,6 +26,7 @@ export function createPreviewServices(): PreviewServices {
 
   return {
     conditions,
+    appearance: { setThemePreference: doNothing, setWindowColor: doNothing },
     audio: createAudioService(files),
     database: createDatabaseService(() => conditions.isStorageFull),
     documentPicker: createDocumentPickerService(),

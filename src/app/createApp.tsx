@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import type { ComponentType, ReactElement } from 'react';
 import { Dimensions } from 'react-native';
@@ -20,6 +19,7 @@ import { AppProviders } from './AppProviders';
 import { connectLifecycle } from './connectLifecycle';
 import { DisplayConnection } from './DisplayConnection';
 import { Navigation } from './Navigation';
+import { SystemAppearance } from './SystemAppearance';
 
 const RASTER_SIZE_RANGE = { min: 768, max: 1536 };
 
@@ -40,11 +40,11 @@ function getRasterSizePx(): number {
 }
 
 function DeviceRoot(): ReactElement {
-  const { isDark, colors } = useTheme();
+  const { colors } = useTheme();
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <SafeAreaProvider>
-        <StatusBar style={isDark ? 'light' : 'dark'} />
+        <SystemAppearance />
         <LaunchGate>
           <Navigation />
           <DisplayConnection />

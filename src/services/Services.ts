@@ -3,6 +3,7 @@ import type { DatabaseService } from './DatabaseService';
 import type { ExternalDisplayService } from './ExternalDisplayService';
 import type { FileService } from './FileService';
 import type {
+  AppearanceService,
   DocumentPickerService,
   HapticsService,
   KeepAwakeService,
@@ -15,6 +16,7 @@ import type { VideoEncoderService } from './VideoEncoderService';
 
 /** Every device capability that the app uses. The entry point passes one implementation in. */
 export interface Services {
+  readonly appearance: AppearanceService;
   readonly audio: AudioService;
   readonly database: DatabaseService;
   readonly documentPicker: DocumentPickerService;

@@ -1,3 +1,12 @@
+import type { ThemePreference } from '../model/settings';
+
+export interface AppearanceService {
+  /** For the share sheet, the document picker, toasts and the keyboard. */
+  setThemePreference(preference: ThemePreference): void;
+  /** The window shows behind the app while the device rotates or the app is resized. */
+  setWindowColor(hex: string): void;
+}
+
 export interface PickedDocument {
   /** Readable until the app exits. It can be a `content://` URI of the user's original. */
   readonly uri: string;

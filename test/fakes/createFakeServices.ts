@@ -16,6 +16,8 @@ export function createFakeServices({
   database = createFakeDatabaseService(),
   files = createFakeFileService(),
 } = {}) {
+  const themePreferences: string[] = [];
+  const windowColors: string[] = [];
   const playedHaptics: HapticKind[] = [];
   const activeTags = new Set<string>();
   const shownToasts: { kind: ToastKind; message: string }[] = [];
@@ -27,6 +29,12 @@ export function createFakeServices({
   };
 
   const services = {
+    appearance: {
+      themePreferences,
+      windowColors,
+      setThemePreference: (preference: string) => void themePreferences.push(preference),
+      setWindowColor: (hex: string) => void windowColors.push(hex),
+    },
     audio: createFakeAudioService(files),
     database,
     documentPicker: createFakeDocumentPickerService(files),

@@ -1,5 +1,6 @@
 import { createBurntToastService } from '../burnt/createBurntToastService';
 import type { Services } from '../Services';
+import { createAppearanceService } from './createAppearanceService';
 import { createAudioService } from './createAudioService';
 import { createDatabaseService } from './createDatabaseService';
 import { createDocumentPickerService } from './createDocumentPickerService';
@@ -14,6 +15,7 @@ import { createVideoEncoderService } from './createVideoEncoderService';
 
 export function createDeviceServices(): Services {
   return {
+    appearance: createAppearanceService(),
     audio: createAudioService(),
     database: createDatabaseService(),
     documentPicker: createDocumentPickerService(),
