@@ -181,6 +181,16 @@ describe('Planets', () => {
     fc.assert(property, { seed: SEED, numRuns: 200 });
   });
 
+  test.each([7, 11, 13, 19])(
+    'with %d recognizes its copies despite rounding errors',
+    (radialCount) => {
+      const changes = { duplication: 'radial', radialCount } as const;
+      const planets = editStrokes([buildDot({ x: 50.0625, y: 20.1875 })], changes);
+
+      expect(editStrokes(planets, changes)).toHaveLength(radialCount);
+    },
+  );
+
   test('adds nothing for a dot at the center', () => {
     expect(editStrokes([buildDot(ORIGIN)], { duplication: 'radial' })).toHaveLength(1);
   });
