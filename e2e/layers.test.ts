@@ -118,3 +118,15 @@ test('dragging the active tile does not open the Layer menu', async (testContext
   await waitUntil(async () => assert.ok(await app.getControl('Show layer 2').isVisible()));
   assert.equal(await app.getControl('Duplicate').count(), 0);
 });
+
+test('a swipe scrolls a layer strip that overflows', async (testContext) => {
+  const app = await launchPreview(testContext);
+  for (let count = 0; count < 5; count += 1) await app.pressButton('Add layer');
+  await waitUntil(async () => assert.ok((await getTileCenter(app, 6)).x < 230));
+  const start = await getTileCenter(app, 5);
+
+  await app.dragTouch(start, { x: start.x + 150, y: start.y }, 200);
+
+  await waitUntil(async () => assert.ok((await getTileCenter(app, 5)).x > start.x + 100));
+  assert.ok(await app.getControl('Layer 6').isChecked());
+});

@@ -6,7 +6,8 @@ import Share from 'lucide-react-native/icons/share';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
-import { editRedone, editUndone } from '../../store/documentSlice';
+import { editRedone } from '../../store/documentSlice';
+import { undoEdit } from '../../store/editor/panelThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { startPlayback } from '../../store/playback/playbackThunks';
 import { Button, IconButton } from '../../ui/Button';
@@ -31,7 +32,7 @@ export function HistoryButtons(): ReactElement {
         label="Undo"
         icon={Undo2}
         isDisabled={!canUndo}
-        onPress={() => dispatch(editUndone())}
+        onPress={() => dispatch(undoEdit())}
       />
       <IconButton
         label="Redo"
