@@ -12,7 +12,7 @@ export interface StrokePoint extends Point {
 }
 
 export function createGeometry(values: ArrayLike<number>): Geometry {
-  return { id: createId(), points: Int16Array.from(values) };
+  return { id: createId(), points: new Int16Array(values) };
 }
 
 export function getPointCount(geometry: Geometry): number {
@@ -42,6 +42,22 @@ export function startsSubpath(points: Int16Array, offset: number): boolean {
   return points[offset + 2]! < 0;
 }
 
+/**
+ * Returns a part of a point list as `Geometry.points`. It starts at the point before `startOffset`,
+ * so that consecutive parts join.
+ */
+export function slicePoints(
+  values: readonly number[] | Int16Array,
+  startOffset: number,
+  endOffset?: number,
+): Int16Array {
+  const points = new Int16Array(
+    values.slice(Math.max(0, startOffset - VALUES_PER_POINT), endOffset),
+  );
+  points[2] = -Math.abs(points[2]!);
+  return points;
+}
+
 export function interpolatePoints(
   start: StrokePoint,
   end: StrokePoint,
@@ -67,11 +83,15 @@ export function getDistanceToPaint(point: Point, start: StrokePoint, end: Stroke
   return Math.sqrt(offsetX * offsetX + offsetY * offsetY) - widthPt / 2;
 }
 
-const geometryBoundsCache = new WeakMap<Geometry, Circle>();
+interface GeometryBounds extends Circle {
+  readonly maxWidthPt: number;
+}
+
+const geometryBoundsCache = new WeakMap<Geometry, GeometryBounds>();
 const strokeBoundsCache = new WeakMap<Stroke, Circle>();
 
 /** A circle around the geometry's paint, centered on its bounding box. */
-function getGeometryBounds(geometry: Geometry): Circle {
+export function getGeometryBounds(geometry: Geometry): GeometryBounds {
   const cachedBounds = geometryBoundsCache.get(geometry);
   if (cachedBounds) return cachedBounds;
 
@@ -91,6 +111,7 @@ function getGeometryBounds(geometry: Geometry): Circle {
     x: (minX + maxX) / 2 / UNITS_PER_PT,
     y: (minY + maxY) / 2 / UNITS_PER_PT,
     radius: (Math.hypot(maxX - minX, maxY - minY) + maxWidth) / 2 / UNITS_PER_PT,
+    maxWidthPt: maxWidth / UNITS_PER_PT,
   };
   geometryBoundsCache.set(geometry, bounds);
   return bounds;
@@ -108,9 +129,12 @@ export function getStrokeBounds(stroke: Stroke): Circle {
   return bounds;
 }
 
-/** A circle around `strokes`, centered on the mean of their centers. */
 export function getGroupBounds(strokes: readonly Stroke[]): Circle {
-  const circles = strokes.map(getStrokeBounds);
+  return getEnclosingCircle(strokes.map(getStrokeBounds));
+}
+
+/** A circle around `circles`, centered on the mean of their centers. */
+export function getEnclosingCircle(circles: readonly Circle[]): Circle {
   const x = circles.reduce((sum, circle) => sum + circle.x, 0) / circles.length;
   const y = circles.reduce((sum, circle) => sum + circle.y, 0) / circles.length;
   const radius = circles.reduce(

@@ -2,6 +2,7 @@ import { createId } from './createId';
 import { createLayer } from './disc';
 import { assertWithinLimits, getCopyGrowth } from './limits';
 import type { Disc, Layer, Stroke, Transform } from './records';
+import { appendStrokes } from './strokeLists';
 import { expandSymmetry, getCopyCount } from './symmetry';
 import { composeTransforms } from './transform';
 
@@ -32,7 +33,7 @@ export function updateLayer(
 export function addStrokes(drawing: Drawing, layerId: string, strokes: readonly Stroke[]): Drawing {
   return updateLayer(drawing, layerId, (layer) => ({
     isVisible: true,
-    strokes: layer.strokes.concat(strokes),
+    strokes: appendStrokes(layer.strokes, strokes),
   }));
 }
 

@@ -5,6 +5,9 @@ import type { Circle } from './geometry';
 import { UNITS_PER_PT, VALUES_PER_POINT } from './records';
 import type { Point } from './records';
 
+/** At most this many points of a stroke in progress are traced in a frame; the rest are pixels. */
+export const MAX_TAIL_POINT_COUNT = 48;
+
 /** Receives a path in pt. Skia's path builder and the SVG and PDF writers implement it. */
 export interface PathSink {
   moveTo(x: number, y: number): unknown;

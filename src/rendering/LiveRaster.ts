@@ -2,9 +2,12 @@ import { Skia } from '@shopify/react-native-skia';
 import type { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
 
 import type { BrushPass } from '../model/brushPasses';
+import { readPoint, slicePoints } from '../model/geometry';
+import { MAX_TAIL_POINT_COUNT } from '../model/outline';
 import { VALUES_PER_POINT } from '../model/records';
 import type { LayerSymmetry } from '../model/records';
-import { getSymmetryTransforms } from '../model/symmetry';
+import { getCopyCount, getSymmetryTransforms } from '../model/symmetry';
+import { getDistance } from '../model/transform';
 import { StrokePainter } from './StrokePainter';
 import { createDiscSurface, drawDiscImage } from './surfaces';
 
@@ -17,18 +20,38 @@ export interface LivePaint {
   readonly isEraser: boolean;
 }
 
-/** At most this many points of a stroke are drawn as vectors in a frame. */
-const MAX_TAIL_POINT_COUNT = 48;
+/** Above this many points, copies included, a zoomed view shows the raster to keep its frame rate. */
+const MAX_MAGNIFIED_POINT_COUNT = 3000;
+
+/** The last points before `endOffset` that lie under the round end of a chunk that starts there. */
+function sliceJoinPoints(values: readonly number[], endOffset: number): Int16Array {
+  const points = slicePoints(
+    values,
+    endOffset - MAX_TAIL_POINT_COUNT * VALUES_PER_POINT,
+    endOffset,
+  );
+  let offset = points.length - VALUES_PER_POINT;
+  const end = readPoint(points, offset);
+  while (offset > 0 && getDistance(readPoint(points, offset), end) < end.widthPt / 2) {
+    offset -= VALUES_PER_POINT;
+  }
+  return slicePoints(points, offset);
+}
 
 /** Draws the values from `startOffset` on, joined to the point before them. */
 function drawTail(canvas: SkCanvas, paint: LivePaint, startOffset: number): void {
-  if (startOffset >= paint.values.length) return;
+  const { values, passes, symmetry } = paint;
+  if (startOffset >= values.length) return;
   const isContinuation = startOffset > 0;
-  const points = Int16Array.from(paint.values.slice(Math.max(0, startOffset - VALUES_PER_POINT)));
-  points[2] = -Math.abs(points[2]!);
-  const painter = new StrokePainter(points, paint.passes, isContinuation);
-  for (const transform of getSymmetryTransforms(paint.symmetry)) painter.draw(canvas, transform);
-  painter.dispose();
+  const painters = [new StrokePainter(slicePoints(values, startOffset), passes, isContinuation)];
+  // The tail's round end covers Glow's white core in the chunk before it, so that is drawn again.
+  if (isContinuation && passes.length > 1) {
+    painters.push(new StrokePainter(sliceJoinPoints(values, startOffset), passes.slice(-1)));
+  }
+  for (const transform of getSymmetryTransforms(symmetry)) {
+    for (const painter of painters) painter.draw(canvas, transform);
+  }
+  for (const painter of painters) painter.dispose();
 }
 
 /** Holds the older points of strokes in progress as pixels, so a long stroke costs no more to show. */
@@ -69,11 +92,12 @@ export class LiveRaster {
     this.image = this.surface.makeImageSnapshot();
   }
 
-  /** `isMagnified` draws every point as vectors, because the raster would look blurred. */
+  /** `isMagnified` draws short strokes wholly as vectors, because the raster would look blurred. */
   draw(canvas: SkCanvas, isMagnified = false): void {
-    if (this.image && !isMagnified) drawDiscImage(canvas, this.image);
+    const isAllVector = isMagnified && this.countRenderedPoints() <= MAX_MAGNIFIED_POINT_COUNT;
+    if (this.image && !isAllVector) drawDiscImage(canvas, this.image);
     for (const paint of this.paints) {
-      drawTail(canvas, paint, isMagnified ? 0 : this.getRasterizedCount(paint));
+      drawTail(canvas, paint, isAllVector ? 0 : this.getRasterizedCount(paint));
     }
   }
 
@@ -82,6 +106,14 @@ export class LiveRaster {
     this.surface?.dispose();
     this.surface = null;
     this.paints = [];
+  }
+
+  private countRenderedPoints(): number {
+    return this.paints.reduce(
+      (sum, { values, symmetry }) =>
+        sum + (values.length / VALUES_PER_POINT) * getCopyCount(symmetry),
+      0,
+    );
   }
 
   private getRasterizedCount(paint: LivePaint): number {

@@ -1,8 +1,11 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Circle } from '../model/geometry';
+import type { Layer } from '../model/records';
 import { LayerRaster } from './LayerRaster';
 import type { LayerImage } from './LayerRaster';
+import { RecentImages } from './RecentImages';
+import { countCommonStrokes, countStrokes } from './scene';
 import type { Scene } from './scene';
 import { WHOLE_DISC } from './surfaces';
 
@@ -16,6 +19,11 @@ export interface SceneImages extends Readonly<Record<Group, SkImage | null>> {
 /** While a new disc is first drawn, its partial picture is published at this interval. */
 const PROGRESS_INTERVAL_MS = 250;
 
+function differsOnlyAtEnd(first: readonly Layer[], second: readonly Layer[]): boolean {
+  const maxStrokeCount = Math.max(countStrokes(first), countStrokes(second));
+  return maxStrokeCount - countCommonStrokes(first, second) <= 1;
+}
+
 /**
  * The three rasters of a scene. Their images are published together when all are finished, so the
  * last whole picture stays on screen during a long redraw.
@@ -23,19 +31,20 @@ const PROGRESS_INTERVAL_MS = 250;
 export class SceneRasters {
   private readonly rasters: Record<Group, LayerRaster>;
   private readonly changedGroups = new Set<Group>();
-  private finishedImages: readonly LayerImage[] = [];
+  private readonly finishedImages = new Map<Group, LayerImage>();
+  private readonly recentImages = new RecentImages();
   private images: SceneImages;
   private hasFinishedOnce = false;
   private lastPublishMs = -Infinity;
 
-  constructor(sizePx: number, region: Circle = WHOLE_DISC) {
+  constructor(sizePx: number, region?: Circle) {
     const options = { region, getReusableImages: () => this.getFinishedImages() };
     this.rasters = {
       below: new LayerRaster(sizePx, options),
-      active: new LayerRaster(sizePx, { ...options, keepsCheckpoints: true }),
+      active: new LayerRaster(sizePx, { ...options, isEditable: true }),
       above: new LayerRaster(sizePx, options),
     };
-    this.images = { region, below: null, active: null, above: null };
+    this.images = { region: region ?? WHOLE_DISC, below: null, active: null, above: null };
   }
 
   /** Valid until the next call to `advance` or `dispose`. */
@@ -45,7 +54,7 @@ export class SceneRasters {
 
   /** Valid until the next call to `advance` or `dispose`. */
   getFinishedImages(): readonly LayerImage[] {
-    return this.finishedImages;
+    return [...this.finishedImages.values(), ...this.recentImages.getImages()];
   }
 
   /** True if the images show the last scene that was set. */
@@ -69,31 +78,43 @@ export class SceneRasters {
   advance(deadlineMs: number): boolean {
     if (this.isCurrent()) return false;
     if (GROUPS.every((group) => this.rasters[group].advance(deadlineMs))) {
-      this.publishImages();
+      for (const group of this.changedGroups) this.publishFinishedImage(group);
       this.changedGroups.clear();
       this.hasFinishedOnce = true;
-      this.finishedImages = GROUPS.flatMap((group) => {
-        const image = this.images[group];
-        return image ? [{ layers: this.rasters[group].getLayers(), image }] : [];
-      });
       return true;
     }
     if (this.hasFinishedOnce || deadlineMs - this.lastPublishMs < PROGRESS_INTERVAL_MS)
       return false;
     this.lastPublishMs = deadlineMs;
-    this.publishImages();
+    for (const group of this.changedGroups) this.publishImage(group)?.dispose();
     return true;
   }
 
   dispose(): void {
     this.setScene({ below: [], active: [], above: [] });
     this.advance(Infinity);
+    this.recentImages.clear();
   }
 
-  private publishImages(): void {
-    for (const group of this.changedGroups) {
-      this.images[group]?.dispose();
-      this.images = { ...this.images, [group]: this.rasters[group].createSnapshot() };
+  /** Returns the image that the new one replaces. */
+  private publishImage(group: Group): SkImage | null {
+    const previousImage = this.images[group];
+    this.images = { ...this.images, [group]: this.rasters[group].createSnapshot() };
+    return previousImage;
+  }
+
+  private publishFinishedImage(group: Group): void {
+    const layers = this.rasters[group].getLayers();
+    const previous = this.finishedImages.get(group);
+    const previousImage = this.publishImage(group);
+    // A checkpoint undoes a change of the last strokes, which must not displace the recent images.
+    if (previous && !(group === 'active' && differsOnlyAtEnd(previous.layers, layers))) {
+      this.recentImages.add(previous);
+    } else {
+      previousImage?.dispose();
     }
+    const image = this.images[group];
+    if (image) this.finishedImages.set(group, { layers, image });
+    else this.finishedImages.delete(group);
   }
 }

@@ -9,21 +9,18 @@ import type { PathSink } from '../model/outline';
 import type { Transform } from '../model/records';
 import { getMatrix } from '../model/transform';
 
-/** An opaque pass skips only this much of its start cap: the overlap hides the antialiased seam. */
-const OPAQUE_CAP_FRACTION = 0.7;
-
 interface PreparedPass {
   readonly pass: BrushPass;
   readonly path: SkPath;
   readonly paint: SkPaint;
 }
 
-export function concatTransform(canvas: SkCanvas, transform: Transform): void {
+function concatTransform(canvas: SkCanvas, transform: Transform): void {
   const [a, b, c, d, e, f] = getMatrix(transform);
   canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
 }
 
-function buildPath(trace: (sink: PathSink) => void): SkPath {
+export function buildPath(trace: (sink: PathSink) => void): SkPath {
   const builder = Skia.PathBuilder.Make();
   trace(builder);
   const path = builder.detach();
@@ -68,8 +65,8 @@ export class StrokePainter {
   draw(canvas: SkCanvas, transform: Transform): void {
     canvas.save();
     concatTransform(canvas, transform);
-    const skipsStartCap = this.isContinuation && this.preparedPasses.length > 1;
     for (const preparedPass of this.preparedPasses) {
+      const skipsStartCap = this.isContinuation && preparedPass.pass.opacity < 1;
       if (skipsStartCap) this.drawWithoutStartCap(canvas, preparedPass);
       else canvas.drawPath(preparedPass.path, preparedPass.paint);
     }
@@ -87,8 +84,7 @@ export class StrokePainter {
   /** Painting the cap again would leave a bead in the translucent passes at every chunk. */
   private drawWithoutStartCap(canvas: SkCanvas, { pass, path, paint }: PreparedPass): void {
     const { x, y, widthPt } = readPoint(this.points, 0);
-    const fraction = pass.opacity < 1 ? 1 : OPAQUE_CAP_FRACTION;
-    const radius = (getPassWidthPt(pass, widthPt) / 2) * fraction;
+    const radius = getPassWidthPt(pass, widthPt) / 2;
     const rect = { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius };
     canvas.save();
     canvas.clipRRect({ rect, rx: radius, ry: radius }, ClipOp.Difference, true);

@@ -4,23 +4,23 @@ import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import type { LiveRaster } from './LiveRaster';
 import type { SceneImages } from './SceneRasters';
 import { drawDiscImage, withPaint } from './surfaces';
+import type { ImageOptions } from './surfaces';
 
 export const ONION_SKIN_OPACITY = 0.38;
 
-export interface SceneOptions {
+export interface SceneOptions extends Pick<ImageOptions, 'isMinified' | 'isUnscaled'> {
   /** The opacity of the layers below the active one, applied to them as a whole. */
   readonly belowOpacity: number;
   /** Strokes in progress on the active layer. */
   readonly liveRaster: LiveRaster | null;
   readonly isMagnified?: boolean;
-  readonly isMinified?: boolean;
 }
 
 /** Draws all paint on a canvas that is in disc space. Its cost is independent of the strokes. */
 export function drawScene(canvas: SkCanvas, images: SceneImages, options: SceneOptions): void {
-  const { belowOpacity, liveRaster, isMagnified, isMinified } = options;
+  const { belowOpacity, liveRaster, isMagnified, ...sampling } = options;
   const drawImage = (image: SkImage | null, opacity = 1): void => {
-    if (image) drawDiscImage(canvas, image, { region: images.region, opacity, isMinified });
+    if (image) drawDiscImage(canvas, image, { region: images.region, opacity, ...sampling });
   };
 
   drawImage(images.below, belowOpacity);

@@ -1,7 +1,9 @@
 import { findLayerIndex } from '../model/layerEdits';
 import type { Drawing } from '../model/layerEdits';
-import type { Layer } from '../model/records';
-import { hasSameSymmetry } from '../model/symmetry';
+import { sumPointCounts } from '../model/limits';
+import type { Layer, Stroke } from '../model/records';
+import { countCommonPrefix } from '../model/strokeLists';
+import { getCopyCount, hasSameSymmetry } from '../model/symmetry';
 
 /** The layers that show paint, in three groups, so that raster memory is independent of their number. */
 export interface Scene {
@@ -27,8 +29,43 @@ export function countStrokes(layers: readonly Layer[]): number {
   return layers.reduce((sum, layer) => sum + layer.strokes.length, 0);
 }
 
-export function hasSamePaint(first: Layer, second: Layer | undefined): boolean {
-  return first.strokes === second?.strokes && hasSameSymmetry(first, second);
+/** Counts every copy, so it is a measure of the time that `layers` take to draw. */
+export function countRenderedPoints(layers: readonly Layer[]): number {
+  return layers.reduce(
+    (sum, layer) => sum + sumPointCounts(layer.strokes) * getCopyCount(layer),
+    0,
+  );
+}
+
+export function hasSamePaints(first: readonly Layer[], second: readonly Layer[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every(
+      (layer, index) =>
+        layer.strokes === second[index]!.strokes && hasSameSymmetry(layer, second[index]!),
+    )
+  );
+}
+
+/** True if the strokes differ at most in their points, id and group. */
+export function hasSameStyle(first: Stroke, second: Stroke): boolean {
+  return (
+    first.transform === second.transform &&
+    first.brush === second.brush &&
+    first.colorIndex === second.colorIndex
+  );
+}
+
+/** Unlike `countCommonPrefix`, this goes on past a stroke that has only joined a group. */
+function countCommonPaints(first: readonly Stroke[], second: readonly Stroke[]): number {
+  const maxCount = Math.min(first.length, second.length);
+  let count = countCommonPrefix(first, second);
+  for (; count < maxCount; count += 1) {
+    const [stroke, other] = [first[count]!, second[count]!];
+    if (stroke !== other && (stroke.geometry !== other.geometry || !hasSameStyle(stroke, other)))
+      break;
+  }
+  return count;
 }
 
 /** The number of leading strokes, over all layers, that both lists draw identically. */
@@ -37,16 +74,8 @@ export function countCommonStrokes(first: readonly Layer[], second: readonly Lay
   for (const [layerIndex, layer] of first.entries()) {
     const other = second[layerIndex];
     if (!other || !hasSameSymmetry(layer, other)) break;
-    if (layer.strokes === other.strokes) {
-      strokeCount += layer.strokes.length;
-      continue;
-    }
-    const firstStrokes = layer.strokes;
-    const secondStrokes = other.strokes;
-    const maxCount = Math.min(firstStrokes.length, secondStrokes.length);
-    let index = 0;
-    while (index < maxCount && firstStrokes[index] === secondStrokes[index]) index += 1;
-    return strokeCount + index;
+    strokeCount += countCommonPaints(layer.strokes, other.strokes);
+    if (layer.strokes !== other.strokes) break;
   }
   return strokeCount;
 }

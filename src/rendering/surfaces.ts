@@ -34,6 +34,8 @@ export interface ImageOptions {
   readonly blendMode?: BlendMode;
   /** Set this when the image is drawn at less than half its size. */
   readonly isMinified?: boolean;
+  /** Set this when the image is drawn pixel for pixel: the copy is then exact, and much faster. */
+  readonly isUnscaled?: boolean;
 }
 
 /** Draws a snapshot of a disc surface on a canvas that is in disc space. */
@@ -48,7 +50,7 @@ export function drawDiscImage(canvas: SkCanvas, image: SkImage, options: ImageOp
       image,
       { x: 0, y: 0, width: image.width(), height: image.height() },
       { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius },
-      FilterMode.Linear,
+      options.isUnscaled ? FilterMode.Nearest : FilterMode.Linear,
       options.isMinified ? MipmapMode.Linear : MipmapMode.None,
       paint,
     );

@@ -1,4 +1,5 @@
 import type { Stroke } from '../model/records';
+import { countCommonPrefix } from '../model/strokeLists';
 
 export interface PositionedStroke {
   readonly stroke: Stroke;
@@ -48,13 +49,6 @@ function assignPositions(
     (position, index) => position > (positions[index - 1] ?? lowerBound) && position < upperBound,
   );
   return isAscending ? positions : null;
-}
-
-function countCommonPrefix(previous: readonly Stroke[], next: readonly Stroke[]): number {
-  const maxCount = Math.min(previous.length, next.length);
-  let count = 0;
-  while (count < maxCount && previous[count] === next[count]) count += 1;
-  return count;
 }
 
 /**

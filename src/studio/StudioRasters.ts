@@ -6,6 +6,7 @@ import { DISC_RADIUS_PT } from '../model/records';
 import type { Layer } from '../model/records';
 import { getDistance, rotatePoint } from '../model/transform';
 import type { Viewport } from '../model/viewport';
+import type { LayerImage } from '../rendering/LayerRaster';
 import { LiveRaster } from '../rendering/LiveRaster';
 import { renderLayers } from '../rendering/renderLayers';
 import type { Scene } from '../rendering/scene';
@@ -113,6 +114,11 @@ export class StudioRasters {
     return new Promise((resolve) => this.idleCallbacks.push(resolve));
   }
 
+  /** Pictures of the whole disc's layers. Draw them at once: the next slice may dispose them. */
+  getFinishedImages(): readonly LayerImage[] {
+    return this.wholeDisc.getFinishedImages();
+  }
+
   /** Like `renderLayers`, but scales down the rasters where they show the same layers. */
   async renderThumbnail(
     layers: readonly Layer[],
@@ -120,9 +126,10 @@ export class StudioRasters {
     signal?: AbortSignal,
   ): Promise<SkImage> {
     await this.waitUntilIdle();
-    const getReusableImages = (): ReturnType<SceneRasters['getFinishedImages']> =>
-      this.wholeDisc.getFinishedImages();
-    return renderLayers(layers, sizePx, { signal, getReusableImages });
+    return renderLayers(layers, sizePx, {
+      signal,
+      getReusableImages: () => this.getFinishedImages(),
+    });
   }
 
   dispose(): void {

@@ -14,7 +14,7 @@ const RENDERING_FRACTION = 0.15;
 // The size of an almost empty frame. A disk that lacks even this is reported before the work.
 const MIN_FRAME_BYTE_COUNT = 5000;
 // At an oblique angle the sample contains the edge colors that resampling creates.
-const PALETTE_SAMPLE_ANGLE_DEG = 17;
+export const PALETTE_SAMPLE_ANGLE_DEG = 17;
 
 export interface GifInput {
   readonly artwork: Artwork;
@@ -54,7 +54,7 @@ async function encodeFrames(
 }
 
 /** The turntable, the corners and each paint in use. */
-function getExactColors({ layers, turntableColorIndex }: Artwork): Rgb[] {
+export function getExactColors({ layers, turntableColorIndex }: Artwork): Rgb[] {
   const hexColors = new Set([
     getTurntableHex(turntableColorIndex),
     getCornerHex(turntableColorIndex),

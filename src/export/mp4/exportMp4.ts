@@ -7,7 +7,7 @@ import { withFrameRenderer } from '../withFrameRenderer';
 import { createFrameFileWriter, encodeVideoFile, type VideoMusic } from './videoFiles';
 
 // Above the quality of the H.264 stream, so that the intermediate files add no visible loss.
-const JPEG_QUALITY = 95;
+export const JPEG_QUALITY = 95;
 const RENDERING_END_FRACTION = 0.1;
 const FRAME_FILES_END_FRACTION = 0.6;
 

@@ -80,6 +80,7 @@ export class ReplayRenderer {
     canvas.clear(Skia.Color('transparent'));
     drawScene(canvas, this.sceneRasters.getImages(), {
       belowOpacity: 1,
+      isUnscaled: true,
       liveRaster: this.liveRaster,
     });
   }

@@ -12,7 +12,7 @@ export type ThumbnailThunk = AppThunk<Promise<string | null>>;
 
 /** Renders and stores the thumbnail of the disc that `getStoredDisc` provides, unless it is current. */
 function enqueueRender(getStoredDisc: () => Promise<StoredDisc>): ThumbnailThunk {
-  return (_dispatch, _getState, { persistence }) =>
+  return (_dispatch, _getState, { persistence, studio }) =>
     persistence
       .enqueueThumbnail(async () => {
         const { connection } = getWorkspace(persistence);
@@ -21,7 +21,10 @@ function enqueueRender(getStoredDisc: () => Promise<StoredDisc>): ThumbnailThunk
         const currentUri = await loadThumbnail(connection, discRow);
         if (currentUri !== null) return currentUri;
 
-        const dataUri = await renderThumbnail({ ...discRow, layers });
+        const dataUri = await renderThumbnail(
+          { ...discRow, layers },
+          { getReusableImages: () => studio.rasters.getFinishedImages() },
+        );
         // On a full disk the picture is still shown, and is rendered again next time.
         await saveThumbnail(connection, discRow, dataUri).catch(() => {});
         return dataUri;
