@@ -45,9 +45,10 @@ export class EraserArea {
     }
   }
 
-  /** Returns the segments whose area overlaps the circle, or null if there are none. */
-  findSegments(x: number, y: number, radius: number): Segment[] | null {
+  /** Returns the segments whose area overlaps `circle`, or null if there are none. */
+  findSegments(circle: Circle): Segment[] | null {
     const { cells } = this;
+    const { x, y, radius } = circle;
     const queryId = ++this.queryId;
     const firstColumn = getCellCoordinate(x - radius);
     const lastColumn = getCellCoordinate(x + radius);
@@ -60,7 +61,7 @@ export class EraserArea {
           const segment = cell[index]!;
           if (segment.queryId === queryId) continue;
           segment.queryId = queryId;
-          if (getDistanceToPaint({ x, y }, segment.start, segment.end) < radius) {
+          if (getDistanceToPaint(circle, segment.start, segment.end) < radius) {
             (segments ??= []).push(segment);
           }
         }

@@ -65,7 +65,7 @@ function findKeptIntervals(
   return intervals;
 }
 
-/** This visits every point of a layer, so it allocates nothing until it is near the eraser. */
+/** This visits every point of a layer, so it builds a segment only near the eraser. */
 function findCuts({ geometry: { points }, transform }: Stroke, area: EraserArea): Cut[] {
   const [a, b, c, d, e, f] = getMatrix(transform);
   const cuts: Cut[] = [];
@@ -88,7 +88,11 @@ function findCuts({ geometry: { points }, transform }: Stroke, area: EraserArea)
     const dy = y - startY;
     const diameterPt =
       Math.sqrt(dx * dx + dy * dy) + (widthPt > startWidthPt ? widthPt : startWidthPt);
-    const eraserSegments = area.findSegments(x - dx / 2, y - dy / 2, diameterPt / 2);
+    const eraserSegments = area.findSegments({
+      x: x - dx / 2,
+      y: y - dy / 2,
+      radius: diameterPt / 2,
+    });
     if (!eraserSegments) continue;
 
     const segment = {
