@@ -4,7 +4,7 @@ import { createDisc, createLayer, getActiveLayer } from '../model/disc';
 import type { Disc, Layer } from '../model/records';
 import type { DatabaseConnection, SqlRow, SqlStatement } from '../services/DatabaseService';
 import type { PositionedStroke } from './diffStrokeLists';
-import { serializePoints } from './points';
+import { convertPointsToBlob } from './points';
 import { createQuarantineStatement, createRemovalStatements, parseRow } from './statements';
 import { createStoredDisc, type StoredDisc } from './StoredDisc';
 import { restoreStroke } from './strokeFields';
@@ -15,7 +15,7 @@ export interface LoadedDisc {
   readonly stored: StoredDisc;
 }
 
-// Bounds the JSON text in memory and the work between two turns of the event loop.
+// Bounds the work between two turns of the event loop.
 const ROWS_PER_PAGE = 400;
 
 /** Calls `visitRow` with each valid row of the disc and quarantines the others. */
@@ -72,7 +72,7 @@ function removeUnreferencedGeometries(discId: string, stored: StoredDisc): SqlSt
     .filter(({ referenceCount }) => referenceCount === 0)
     .flatMap(({ geometry: { id, points } }) => {
       stored.geometryById.delete(id);
-      const row = { discId, id, points: serializePoints(points) };
+      const row = { discId, id, points: convertPointsToBlob(points) };
       return createRemovalStatements(GEOMETRIES, row, 'No valid stroke refers to this geometry');
     });
 }

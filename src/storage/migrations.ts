@@ -32,7 +32,7 @@ const CREATE_VERSION_1: Migration = [
   `CREATE TABLE geometries (
     discId TEXT NOT NULL REFERENCES discs ON DELETE CASCADE,
     id TEXT NOT NULL,
-    points TEXT NOT NULL,
+    points BLOB NOT NULL,
     PRIMARY KEY (discId, id)
   ) STRICT`,
   `CREATE TABLE strokes (

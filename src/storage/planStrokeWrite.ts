@@ -2,7 +2,7 @@ import type { Disc, Stroke } from '../model/records';
 import type { SqlStatement } from '../services/DatabaseService';
 import { diffStrokeLists, type StrokeListDiff } from './diffStrokeLists';
 import { forEachInSlices } from './forEachInSlices';
-import { serializePoints } from './points';
+import { convertPointsToBlob } from './points';
 import { createDeleteStatement, createUpsertStatement } from './statements';
 import type { StoredDisc, StoredGeometry, WritePlan } from './StoredDisc';
 import { getStrokeFields } from './strokeFields';
@@ -56,7 +56,7 @@ export async function planStrokeWrite(stored: StoredDisc, disc: Disc): Promise<W
     if (referenceCount === 0) {
       statements.push(createDeleteStatement(GEOMETRIES, { discId, id }));
     } else if (points !== stored.geometryById.get(id)?.geometry.points) {
-      const row = { discId, id, points: serializePoints(points) };
+      const row = { discId, id, points: convertPointsToBlob(points) };
       statements.push(createUpsertStatement(GEOMETRIES, row));
     }
   });

@@ -11,7 +11,7 @@ import {
 import { setUpDatabase } from '../../test/storage/setUpDatabase';
 import { listDiscs, setDiscDeletionTime } from './discLibrary';
 import { insertDisc } from './planDiscWrite';
-import { serializePoints } from './points';
+import { convertPointsToBlob } from './points';
 import { rebuildDatabase } from './rebuildDatabase';
 import { loadWorkspace } from './workspace';
 
@@ -23,7 +23,7 @@ async function setUpDamagedPage({ deletedAtMs = null } = {}) {
   await insertDisc(connection, intactDisc, 1);
   await setDiscDeletionTime(connection, intactDisc.id, deletedAtMs);
   await insertDisc(connection, buildDisc([buildStroke({ geometry })]), 2);
-  overwritePage(database, serializePoints(geometry.points).slice(20_000, 20_030));
+  overwritePage(database, convertPointsToBlob(geometry.points).slice(10_000, 10_030));
   return { database, intactDisc };
 }
 

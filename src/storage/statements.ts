@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { SqlRow, SqlStatement, SqlValue } from '../services/DatabaseService';
+import { isBlob } from './points';
 import type { Table } from './tables';
 
 const QUARANTINE_SQL =
@@ -13,12 +14,20 @@ function getParameters(columns: readonly string[], row: SqlRow): SqlValue[] {
   });
 }
 
+/** JSON.stringify would write an ArrayBuffer as `{}`. */
+function replaceBlob(_key: string, value: unknown): unknown {
+  return isBlob(value) ? Array.from(new Uint8Array(value)) : value;
+}
+
 export function createQuarantineStatement(
   table: Table<unknown>,
   row: SqlRow,
   reason: string,
 ): SqlStatement {
-  return { sql: QUARANTINE_SQL, parameters: [table.name, JSON.stringify(row), reason, Date.now()] };
+  return {
+    sql: QUARANTINE_SQL,
+    parameters: [table.name, JSON.stringify(row, replaceBlob), reason, Date.now()],
+  };
 }
 
 export function hasQuarantineStatement(statements: readonly SqlStatement[]): boolean {

@@ -7,7 +7,7 @@ import {
   LAYER_FIELDS,
   STROKE_FIELDS,
 } from './fieldSchemas';
-import { pointsSchema } from './points';
+import { pointsBlobSchema } from './points';
 
 /** A table whose rows are validated after reading and before writing. */
 export interface Table<Row> {
@@ -61,7 +61,7 @@ export const LAYERS = defineTable('layers', ['discId', 'id'], {
 export const GEOMETRIES = defineTable('geometries', ['discId', 'id'], {
   discId: v.string(),
   id: v.string(),
-  points: v.pipe(v.string(), v.parseJson(), pointsSchema),
+  points: pointsBlobSchema,
 });
 
 export const STROKES = defineTable('strokes', ['discId', 'id'], {

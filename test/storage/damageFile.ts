@@ -4,12 +4,12 @@ import type { FakeDatabaseService } from '../fakes/createFakeDatabaseService';
 
 const PAGE_BYTE_COUNT = 4096;
 
-/** Overwrites the first database page that contains `text`. */
-export function overwritePage(database: FakeDatabaseService, text: string) {
+/** Overwrites the first database page that contains `content`. */
+export function overwritePage(database: FakeDatabaseService, content: string | Uint8Array) {
   database.killConnection();
   const bytes = readFileSync(database.filePath);
-  const offset = bytes.indexOf(text);
-  if (offset < 0) throw new Error(`No page contains the text ${text}`);
+  const offset = bytes.indexOf(content);
+  if (offset < 0) throw new Error(`No page contains the content ${content}`);
   const pageOffset = offset - (offset % PAGE_BYTE_COUNT);
   writeFileSync(database.filePath, bytes.fill(0xff, pageOffset, pageOffset + PAGE_BYTE_COUNT));
 }

@@ -6,7 +6,7 @@ import { DISC_LIMITS, findExceededLimit } from '../../model/limits';
 import type { Disc, Geometry, Layer, Stroke } from '../../model/records';
 import { DISC_FIELDS, LAYER_FIELDS, STROKE_FIELDS } from '../fieldSchemas';
 import { forEachInSlices } from '../forEachInSlices';
-import { pointsSchema } from '../points';
+import { pointsArraySchema } from '../points';
 import { restoreStroke } from '../strokeFields';
 import {
   assertDiscFileSize,
@@ -67,7 +67,7 @@ async function parseLayers(file: v.InferOutput<typeof fileSchema>): Promise<Laye
 
   const geometries: Geometry[] = [];
   await forEachInSlices(file.geometries, (values) => {
-    geometries.push({ id: createId(), points: parseValue(pointsSchema, values) });
+    geometries.push({ id: createId(), points: parseValue(pointsArraySchema, values) });
   });
   const layers: Layer[] = [];
   for (const fileLayer of fileLayers) {

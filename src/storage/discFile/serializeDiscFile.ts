@@ -1,7 +1,7 @@
 import { findLayerIndex } from '../../model/layerEdits';
 import type { Disc, Geometry } from '../../model/records';
 import { forEachInSlices } from '../forEachInSlices';
-import { serializePoints } from '../points';
+import { convertPointsToJson } from '../points';
 import { getStrokeFields } from '../strokeFields';
 import { DISC_FILE_FORMAT, DISC_FILE_VERSION } from './discFileFormat';
 
@@ -23,7 +23,7 @@ export async function serializeDiscFile(disc: Disc): Promise<Uint8Array> {
     await forEachInSlices(layerStrokes, (stroke) => {
       if (!indexByGeometry.has(stroke.geometry)) {
         indexByGeometry.set(stroke.geometry, geometries.length);
-        geometries.push(serializePoints(stroke.geometry.points));
+        geometries.push(convertPointsToJson(stroke.geometry.points));
       }
       const geometryIndex = indexByGeometry.get(stroke.geometry);
       strokes.push(JSON.stringify({ geometryIndex, ...getStrokeFields(stroke) }));
