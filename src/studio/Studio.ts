@@ -106,8 +106,7 @@ export class Studio {
   }
 
   handleInput(input: GestureInput): void {
-    this.pointers.handleInput(input, performance.now());
-    if (input.type === 'down' || input.type === 'up') this.updateScene();
+    this.forwardInput(input, performance.now());
     this.invalidate();
   }
 
@@ -115,10 +114,12 @@ export class Studio {
   cancelPointer(pointerId: number): void {
     this.pointers.discardStrokeIfPalm(pointerId, performance.now());
     this.handleInput({ type: 'up', pointerId });
+    this.updateScene();
   }
 
   /** Finishes the strokes in progress, as if every pointer had lifted. */
   releasePointers(): void {
+    if (!this.pointers.hasPointers()) return;
     this.pointers.releasePointers();
     this.invalidate();
   }
@@ -136,6 +137,13 @@ export class Studio {
   private invalidate(): void {
     this.revision += 1;
     this.requestFrame();
+  }
+
+  /** Any input can start or discard a stroke: a twist is recognized on a move or a frame. */
+  private forwardInput(input: GestureInput, timestampMs: number): void {
+    const strokeCount = this.pointers.getLiveStrokes().length;
+    this.pointers.handleInput(input, timestampMs);
+    if (this.pointers.getLiveStrokes().length !== strokeCount) this.updateScene();
   }
 
   private commitStroke(live: LiveStroke): void {
@@ -171,7 +179,7 @@ export class Studio {
   private runFrame(): void {
     this.frameRequestId = null;
     const timestampMs = performance.now();
-    if (this.pointers.hasPointers()) this.pointers.handleInput({ type: 'frame' }, timestampMs);
+    if (this.pointers.hasPointers()) this.forwardInput({ type: 'frame' }, timestampMs);
     this.updateLiveRaster();
 
     const angleDeg = this.turntable.getAngleDeg(timestampMs);
