@@ -5,6 +5,7 @@ import type { Services } from '../services/Services';
 import { Studio } from '../studio/Studio';
 import { displayReducer } from './display/displaySlice';
 import { documentReducer } from './documentSlice';
+import { createStrokeMiddleware } from './editor/createStrokeMiddleware';
 import { selectStudioState } from './editor/editorSelectors';
 import { editorReducer } from './editor/editorSlice';
 import { exportReducer } from './export/exportSlice';
@@ -60,7 +61,7 @@ export function createStore(
         thunk: { extraArgument: context },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(createStrokeMiddleware(context.studio)),
     devTools: false,
   });
   return { store, context };

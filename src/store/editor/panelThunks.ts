@@ -125,7 +125,9 @@ export function confirmPanel(): AppThunk {
 // pending changes first, so that only Cancel and Back discard what the user sees.
 
 export function editAfterPreview(edit: (drawing: Drawing) => Drawing): AppThunk {
-  return (dispatch) => {
+  return (dispatch, _getState, { studio }) => {
+    // `edit` may change the active layer, on which the strokes in progress are shown.
+    studio.releasePointers();
     dispatch(commitPreview());
     dispatch(editDrawing(edit));
   };
