@@ -25,7 +25,10 @@ export function recordingReducer(
   state: RecordingState = INITIAL_STATE,
   action: UnknownAction,
 ): RecordingState {
-  if (recordingStarted.match(action)) return { startMs: action.payload, recording: null };
+  // The second tap of a double tap can arrive before the sheet covers the button.
+  if (recordingStarted.match(action) && state.recording === null) {
+    return { startMs: action.payload, recording: null };
+  }
   if (recordingStopped.match(action)) return { ...state, startMs: null };
   if (recordingFinished.match(action)) return { startMs: null, recording: action.payload };
   if (recordingReleased.match(action)) return { ...state, recording: null };
