@@ -22,6 +22,7 @@ module.exports = {
   testEnvironment: '<rootDir>/test/setup/SkiaEnvironment.js',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['<rootDir>/test/setup/mockNativeBindings.js'],
+  restoreMocks: true,
   testMatch: ['**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/(e2e|bench|ios|android|\\.cache)/'],
   modulePathIgnorePatterns: ['<rootDir>/\\.cache/'],

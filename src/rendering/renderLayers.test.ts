@@ -16,7 +16,6 @@ beforeEach(() => {
   let timeMs = 0;
   jest.spyOn(performance, 'now').mockImplementation(() => (timeMs += 1));
 });
-afterEach(() => jest.restoreAllMocks());
 
 test('rendering in slices gives the same pixels as rendering at once', async () => {
   const onProgress = jest.fn();

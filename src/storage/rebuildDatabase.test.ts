@@ -16,7 +16,7 @@ import { rebuildDatabase } from './rebuildDatabase';
 import { loadWorkspace } from './workspace';
 
 /** Stores an intact disc, and a newer disc with a destroyed page in its points. */
-async function setUpDamagedPage({ deletedAtMs = null } = {}) {
+async function setUpDamagedPage(deletedAtMs: number | null = null) {
   const { database, connection } = await setUpDatabase();
   const intactDisc = buildDisc(buildStrokes(2));
   const geometry = buildGeometry(3000);
@@ -37,7 +37,7 @@ test('the discs that a damaged page spares are recovered', async () => {
 });
 
 test('a deleted disc is recovered as deleted', async () => {
-  const { database, intactDisc } = await setUpDamagedPage({ deletedAtMs: 5 });
+  const { database, intactDisc } = await setUpDamagedPage(5);
 
   await rebuildDatabase(database);
 
@@ -54,7 +54,7 @@ test('the damaged file is kept byte for byte', async () => {
   await rebuildDatabase(database);
 
   const directory = dirname(database.filePath);
-  const archiveName = readdirSync(directory).find((name) => /^damaged-\d+\.sqlite$/.test(name));
+  const archiveName = readdirSync(directory).find((name) => /^damaged-\d+\.sqlite$/.test(name))!;
   expect(readFileSync(join(directory, archiveName)).equals(damagedBytes)).toBe(true);
 });
 

@@ -1,6 +1,7 @@
 import { rotatePoint } from '../../src/model/transform';
 import { SHORT_STROKE_CENTER } from '../driver/launchApp';
-import { launchWithSelection, probePaint } from '../editing/editingDriver';
+import { launchWithSelection } from '../driver/launchScenarios';
+import { probePaint } from '../editing/editingDriver';
 
 const COPY_CENTERS = [0, 60, 120, 180, 240, 300].map((angleDeg) =>
   rotatePoint(SHORT_STROKE_CENTER, angleDeg),

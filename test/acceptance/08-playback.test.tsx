@@ -10,31 +10,33 @@ async function playLanternInGear3() {
   return app;
 }
 
-test('check 8: in gear 3 the disc turns at one revolution per second', async () => {
-  const app = await playLanternInGear3();
-  const startAngleDeg = readDotAngleDeg(app);
+describe('acceptance check 8: playback', () => {
+  test('in gear 3 the disc turns at one revolution per second', async () => {
+    const app = await playLanternInGear3();
+    const startAngleDeg = readDotAngleDeg(app);
 
-  await app.advanceTime(400);
+    await app.advanceTime(400);
 
-  expect(Math.abs(normalizeAngleDeg(readDotAngleDeg(app) - startAngleDeg) - 144)).toBeLessThan(1);
-});
+    expect(Math.abs(normalizeAngleDeg(readDotAngleDeg(app) - startAngleDeg) - 144)).toBeLessThan(1);
+  });
 
-test('check 8: in gear 3 the loop plays at twice its tempo', async () => {
-  const app = await playLanternInGear3();
+  test('in gear 3 the loop plays at twice its tempo', async () => {
+    const app = await playLanternInGear3();
 
-  expect(app.services.audio.getPlayingTracks()).toEqual([
-    { source: BUILT_IN_SOURCES.lantern, rate: 2 },
-  ]);
-});
+    expect(app.services.audio.getPlayingTracks()).toEqual([
+      { source: BUILT_IN_SOURCES.lantern, rate: 2 },
+    ]);
+  });
 
-test('check 8: Stop halts the disc and the music', async () => {
-  const app = await playLanternInGear3();
-  await app.advanceTime(200);
+  test('Stop halts the disc and the music', async () => {
+    const app = await playLanternInGear3();
+    await app.advanceTime(200);
 
-  await app.pressButton('Stop');
-  const stopAngleDeg = readDotAngleDeg(app);
-  await app.advanceTime(300);
+    await app.pressButton('Stop');
+    const stopAngleDeg = readDotAngleDeg(app);
+    await app.advanceTime(300);
 
-  expect(readDotAngleDeg(app)).toBe(stopAngleDeg);
-  expect(app.services.audio.getPlayingTracks()).toEqual([]);
+    expect(readDotAngleDeg(app)).toBe(stopAngleDeg);
+    expect(app.services.audio.getPlayingTracks()).toEqual([]);
+  });
 });

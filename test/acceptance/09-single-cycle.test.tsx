@@ -8,20 +8,22 @@ async function playSingleCycle() {
   return { app, startAngleDeg };
 }
 
-test('check 9: with Loop off, playback lasts one revolution', async () => {
-  const { app } = await playSingleCycle();
-  await app.advanceTime(1900);
-  const wasPlayingBeforeEnd = app.hasControl('Stop');
+describe('acceptance check 9: single cycle', () => {
+  test('with Loop off, playback lasts one revolution', async () => {
+    const { app } = await playSingleCycle();
+    await app.advanceTime(1900);
+    const wasPlayingBeforeEnd = app.hasControl('Stop');
 
-  await app.advanceTime(100);
+    await app.advanceTime(100);
 
-  expect([wasPlayingBeforeEnd, app.hasControl('Stop')]).toEqual([true, false]);
-});
+    expect([wasPlayingBeforeEnd, app.hasControl('Stop')]).toEqual([true, false]);
+  });
 
-test('check 9: with Loop off, the disc stops at the angle where it started', async () => {
-  const { app, startAngleDeg } = await playSingleCycle();
+  test('with Loop off, the disc stops at the angle where it started', async () => {
+    const { app, startAngleDeg } = await playSingleCycle();
 
-  await app.advanceTime(2700);
+    await app.advanceTime(2700);
 
-  expect(readDotAngleDeg(app)).toBe(startAngleDeg);
+    expect(readDotAngleDeg(app)).toBe(startAngleDeg);
+  });
 });

@@ -1,10 +1,6 @@
-import { getPaintHex } from '../../src/model/colors';
-import { DEFAULT_SETTINGS } from '../../src/model/settings';
 import { attachDisplay } from '../display/attachDisplay';
 import { FRAME_MS } from '../driver/createPointerDriver';
-import { launchApp, SHORT_STROKE, SHORT_STROKE_CENTER } from '../driver/launchApp';
-
-const PAINT_HEX = getPaintHex(DEFAULT_SETTINGS.paintColorIndex);
+import { launchApp, PAINT_HEX, SHORT_STROKE, SHORT_STROKE_CENTER } from '../driver/launchApp';
 
 describe('acceptance check 12: external display', () => {
   test('the display shows a picture and no text or control', async () => {

@@ -16,13 +16,19 @@ export interface PointerOptions {
   pressure?: number;
 }
 
+/** The parts of a gesture that Gesture Handler's types do not expose. */
+interface DetectedGesture {
+  handlerTag: number;
+  detectorCallbacks: { jsEventHandler(event: object): void };
+}
+
 export function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** `fireGestureHandler` does not reach the touch callbacks, so this calls the detector's handler. */
 function sendGestureEvent(testId: string, event: object) {
-  const gesture = getByGestureTestId(testId) as any;
+  const gesture = getByGestureTestId(testId) as unknown as DetectedGesture;
   return act(() =>
     gesture.detectorCallbacks.jsEventHandler({ handlerTag: gesture.handlerTag, ...event }),
   );
@@ -50,9 +56,13 @@ export function createPointerDriver(getDiscSize: () => number) {
     { id = 0, pressure }: PointerOptions,
   ) {
     lastPoints.set(id, point);
-    const convert = (pt: number) =>
+    const convertToScreenPt = (pt: number) =>
       (getDiscSize() / 2) * (1 + (pt / DISC_RADIUS_PT) * PAINT_RADIUS_FRACTION);
-    await sendTouch(type, { id, x: convert(point.x), y: convert(point.y) }, pressure !== undefined);
+    await sendTouch(
+      type,
+      { id, x: convertToScreenPt(point.x), y: convertToScreenPt(point.y) },
+      pressure !== undefined,
+    );
     if (pressure === undefined) return;
     await sendGestureEvent('disc', {
       state: State.ACTIVE,

@@ -80,7 +80,7 @@ export async function launchApp(services = createFakeServices()) {
 
   let stageLayout = { x: 0, y: 0, width: 390, height: 440 };
   /** Lays out the discs that have appeared, as the platform would, and lets them draw. */
-  async function settle() {
+  async function flushLayout() {
     await advanceTime(0);
     for (const stage of view.queryAllByTestId('disc-stage')) {
       await fireEvent(stage, 'layout', { nativeEvent: { layout: stageLayout } });
@@ -90,9 +90,9 @@ export async function launchApp(services = createFakeServices()) {
 
   /** The last match is the topmost one when a sheet or dialog covers a screen. */
   const getControl = (name: string | RegExp) => view.getAllByRole(CONTROL_ROLES, { name }).at(-1)!;
-  async function press(element: HostElement) {
+  async function pressElement(element: HostElement) {
     await fireEvent.press(element);
-    await settle();
+    await flushLayout();
   }
   const getStudioCanvas = () => view.getByTestId('studio-canvas', { includeHiddenElements: true });
   const getDiscSize = (): number =>
@@ -100,7 +100,7 @@ export async function launchApp(services = createFakeServices()) {
   const getDisc = () => store.getState().document.disc;
   const getStrokes = () => getDisc().layers.flatMap((layer) => layer.strokes);
 
-  await settle();
+  await flushLayout();
   return {
     ...createPointerDriver(getDiscSize),
     services,
@@ -108,23 +108,26 @@ export async function launchApp(services = createFakeServices()) {
     studio: context.studio,
     view,
     advanceTime,
-    settle,
+    flushLayout,
     getControl,
     hasControl: (name: string | RegExp) => view.queryAllByRole(CONTROL_ROLES, { name }).length > 0,
-    pressButton: (name: string | RegExp) => press(getControl(name)),
+    pressButton: (name: string | RegExp) => pressElement(getControl(name)),
+    async pressButtons(...names: string[]) {
+      for (const name of names) await pressElement(getControl(name));
+    },
     async longPressButton(name: string) {
       await fireEvent(getControl(name), 'longPress');
-      await settle();
+      await flushLayout();
     },
-    selectTab: (name: string) => press(view.getByRole('tab', { name })),
+    selectTab: (name: string) => pressElement(view.getByRole('tab', { name })),
     async setSlider(label: string, value: number) {
       await fireEvent(view.getByLabelText(label), 'valueChange', value);
-      await settle();
+      await flushLayout();
     },
     /** Types into the field beside the slider named `label`. */
     async typeValue(label: string, text: string) {
       await fireEvent.changeText(view.getByLabelText(`${label} value`), text);
-      await settle();
+      await flushLayout();
     },
     async setAppState(status: AppStateStatus) {
       await act(() => appStateListeners.forEach((listener) => listener(status)));
@@ -133,7 +136,7 @@ export async function launchApp(services = createFakeServices()) {
     async resizeWindow(size: { width: number; height: number }, stageSize: typeof size) {
       stageLayout = { ...stageLayout, ...stageSize };
       await act(() => setWindowSize(size));
-      await settle();
+      await flushLayout();
     },
     getDisc,
     getStrokes,

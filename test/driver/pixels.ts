@@ -19,13 +19,29 @@ export function readImagePixels(image: SkImage, paintFraction = 1) {
     Math.floor((((pt / DISC_RADIUS_PT) * paintFraction + 1) / 2) * sizePx);
   const getOffset = ({ x, y }: Point) => (convertToPx(y) * sizePx + convertToPx(x)) * 4;
 
+  const readHex = (point: Point, channelCount: number) => {
+    const offset = getOffset(point);
+    return `#${bytes.toString('hex', offset, offset + channelCount).toUpperCase()}`;
+  };
+
   return {
+    widthPx: image.width(),
+    heightPx: image.height(),
     bytes,
     /** Returns `#RRGGBB` at a point given in pt from the center. */
-    getHexAt: (point: Point) =>
-      `#${bytes.toString('hex', getOffset(point), getOffset(point) + 3).toUpperCase()}`,
+    getHexAt: (point: Point) => readHex(point, 3),
+    /** Returns `#RRGGBBAA`. */
+    getRgbaHexAt: (point: Point) => readHex(point, 4),
     getAlphaAt: (point: Point) => bytes[getOffset(point) + 3]!,
   };
+}
+
+/** Decodes a PNG, a JPEG or the first frame of a GIF, whose side is the paint area's diameter. */
+export function decodePixels(fileBytes: Uint8Array) {
+  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(fileBytes))!;
+  const pixels = readImagePixels(image);
+  image.dispose();
+  return pixels;
 }
 
 export function capturePixels(sizePx: number, draw: (canvas: SkCanvas) => void, paintFraction = 1) {

@@ -10,7 +10,6 @@ const RASTER_SIZE_PX = 16;
 /** A store with `layers` open and the first one active. It neither renders nor saves. */
 export function createEditorStore(...layers: Layer[]) {
   const services = createFakeServices();
-  services.database.dispose();
   const { store } = createStore(services, RASTER_SIZE_PX);
   store.dispatch(discOpened({ ...createDisc('Sample'), ...buildDrawing(...layers) }));
   return {

@@ -3,35 +3,28 @@ import { act } from '@testing-library/react-native';
 
 import { ORIGIN } from '../../src/model/transform';
 import {
-  type App,
   launchApp,
   PAINT_HEX,
   SHORT_STROKE_CENTER,
   TURNTABLE_HEX,
+  type App,
 } from '../driver/launchApp';
-import { decodePixels } from '../export/decodePixels';
-import { exportAndShare, launchWithDisc, pressButtons } from '../export/exportSheetDriver';
+import { launchWithDisc, launchWithDotLayers, launchWithStroke } from '../driver/launchScenarios';
+import { decodePixels } from '../driver/pixels';
+import { exportAndShare } from '../export/exportSheetDriver';
 import { buildDisc } from '../storage/discBuilders';
-import {
-  countLayerTiles,
-  countUndoSteps,
-  launchWithDotLayers,
-  launchWithStroke,
-  probePaint,
-} from './editingDriver';
+import { countLayerTiles, countUndoSteps, probePaint } from './editingDriver';
 import { buildDot } from './strokeBuilders';
 
 const LEFT = { x: -80, y: 40 };
 const RIGHT = { x: 80, y: 40 };
 const THUMBNAIL_TIMEOUT_MS = 300;
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('the Layer menu', () => {
   test('Duplicate adds an active copy in one undo step', async () => {
     const app = await launchWithStroke();
 
-    await pressButtons(app, 'Layer 1', 'Duplicate');
+    await app.pressButtons('Layer 1', 'Duplicate');
 
     expect(app.getControl('Layer 2')).toBeChecked();
     expect([app.getStrokeCount(), countUndoSteps(app)]).toEqual([2, 2]);
@@ -40,7 +33,7 @@ describe('the Layer menu', () => {
   test('Order moves the layer without a drag', async () => {
     const app = await launchWithDotLayers(LEFT, RIGHT);
     const [bottom, top] = app.getDisc().layers;
-    await pressButtons(app, 'Layer 2', 'Order');
+    await app.pressButtons('Layer 2', 'Order');
 
     await app.setSlider('Position', 1);
     await app.pressButton('Done');
@@ -51,7 +44,7 @@ describe('the Layer menu', () => {
   test('Delete changes nothing if its confirmation is cancelled', async () => {
     const app = await launchWithStroke();
 
-    await pressButtons(app, 'Layer 1', 'Delete');
+    await app.pressButtons('Layer 1', 'Delete');
     await app.pressButton('Cancel');
 
     expect(app.view.queryByText('Delete layer 1?')).toBeNull();
@@ -61,7 +54,7 @@ describe('the Layer menu', () => {
   test('deleting the last layer leaves an empty one', async () => {
     const app = await launchWithStroke();
 
-    await pressButtons(app, 'Layer 1', 'Delete', 'Delete layer');
+    await app.pressButtons('Layer 1', 'Delete', 'Delete layer');
 
     expect([countLayerTiles(app), app.getStrokeCount()]).toEqual([1, 0]);
   });
@@ -69,7 +62,7 @@ describe('the Layer menu', () => {
   test('Move follows the screen on a rotated disc with an Offset', async () => {
     const app = await launchWithStroke();
     await act(() => app.studio.turntable.reset(60));
-    await pressButtons(app, 'Layer 1', 'Offset');
+    await app.pressButtons('Layer 1', 'Offset');
     await app.typeValue('Offset angle', '30');
     await app.pressButton('Move');
 
@@ -80,10 +73,10 @@ describe('the Layer menu', () => {
 
   test('Offset can be reset to 0', async () => {
     const app = await launchWithStroke();
-    await pressButtons(app, 'Layer 1', 'Offset');
+    await app.pressButtons('Layer 1', 'Offset');
     await app.typeValue('Offset angle', '30');
 
-    await pressButtons(app, 'Done', 'Layer 1', 'Offset', 'Reset to 0°', 'Done');
+    await app.pressButtons('Done', 'Layer 1', 'Offset', 'Reset to 0°', 'Done');
 
     expect(probePaint(app, SHORT_STROKE_CENTER)).toEqual([true]);
   });
@@ -121,7 +114,7 @@ describe('a hidden layer', () => {
   test('is marked in the Merge sheet', async () => {
     const app = await launchWithDotLayers(LEFT, RIGHT);
 
-    await pressButtons(app, 'Hide layer 1', 'Merge');
+    await app.pressButtons('Hide layer 1', 'Merge');
 
     expect(app.view.getByText('Hidden')).toBeOnTheScreen();
   });
@@ -150,7 +143,7 @@ describe('onion ghosts', () => {
   test('are opaque once Settings turns them off', async () => {
     const app = await launchWithDotLayers(LEFT, RIGHT);
 
-    await pressButtons(app, 'Settings', 'Onion ghosts');
+    await app.pressButtons('Settings', 'Onion ghosts');
     await app.selectTab('Studio');
 
     expect(probePaint(app, LEFT)).toEqual([true]);
@@ -161,9 +154,9 @@ test('an export shows lower layers opaque and leaves hidden ones out', async () 
   const app = await launchWithDotLayers(LEFT, RIGHT, ORIGIN);
   await app.pressButton('Hide layer 2');
 
-  const { getHexAt } = decodePixels((await exportAndShare(app, 'PNG')).bytes);
+  const { getRgbaHexAt } = decodePixels((await exportAndShare(app, 'PNG')).bytes);
 
-  expect([LEFT, RIGHT].map(getHexAt)).toEqual([`${PAINT_HEX}FF`, `${TURNTABLE_HEX}FF`]);
+  expect([LEFT, RIGHT].map(getRgbaHexAt)).toEqual([`${PAINT_HEX}FF`, `${TURNTABLE_HEX}FF`]);
 });
 
 test('a thumbnail follows the strokes and the symmetry of its layer', async () => {
@@ -171,7 +164,7 @@ test('a thumbnail follows the strokes and the symmetry of its layer', async () =
     await app.advanceTime(THUMBNAIL_TIMEOUT_MS);
     const { uri } = app.view.getByTestId('layers-thumbnail', { includeHiddenElements: true }).props
       .source;
-    return decodePixels(Buffer.from(uri.split(',')[1], 'base64')).getHexAt(LEFT);
+    return decodePixels(Buffer.from(uri.split(',')[1], 'base64')).getRgbaHexAt(LEFT);
   }
   const app = await launchApp();
   await app.setSlider('Brush size', 12);

@@ -1,8 +1,9 @@
 import { getPaintHex } from '../../src/model/colors';
 import type { Point } from '../../src/model/records';
 import { ORIGIN } from '../../src/model/transform';
-import { type App, PAINT_HEX, SHORT_STROKE_CENTER } from '../driver/launchApp';
-import { countUndoSteps, launchWithStroke, relaunchAfterAutosave } from './editingDriver';
+import { PAINT_HEX, SHORT_STROKE_CENTER, type App } from '../driver/launchApp';
+import { launchWithStroke } from '../driver/launchScenarios';
+import { countUndoSteps, relaunchAfterAutosave } from './editingDriver';
 
 interface ToolCase {
   readonly name: string;

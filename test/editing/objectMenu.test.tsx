@@ -5,18 +5,16 @@ import { LIMIT_MESSAGES } from '../../src/model/limits';
 import { ORIGIN } from '../../src/model/transform';
 import { SAVE_DELAY_MS } from '../../src/storage/createAutosave';
 import { launchApp, SHORT_STROKE_CENTER } from '../driver/launchApp';
-import { launchWithDisc, pressButtons } from '../export/exportSheetDriver';
+import { launchWithDisc, launchWithSelection, launchWithStroke } from '../driver/launchScenarios';
 import { buildDisc } from '../storage/discBuilders';
-import { countUndoSteps, launchWithSelection, launchWithStroke, probePaint } from './editingDriver';
+import { countUndoSteps, probePaint } from './editingDriver';
 import { buildDot, repeatStroke } from './strokeBuilders';
 
 const OPPOSITE_CENTER = { x: -90, y: 40 };
 
-afterEach(() => jest.restoreAllMocks());
-
 async function launchWithSelectedGroup() {
   const app = await launchWithSelection();
-  await pressButtons(app, 'Central', 'Done');
+  await app.pressButtons('Central', 'Done');
   await app.longPress(OPPOSITE_CENTER);
   return app;
 }
@@ -49,7 +47,7 @@ test('a long-press on a member selects the group', async () => {
 test('Just this one narrows the selection to the pressed member', async () => {
   const app = await launchWithSelectedGroup();
 
-  await pressButtons(app, 'Just this one', 'Delete');
+  await app.pressButtons('Just this one', 'Delete');
 
   expect(probePaint(app, SHORT_STROKE_CENTER, OPPOSITE_CENTER)).toEqual([true, false]);
 });
@@ -108,7 +106,7 @@ test('the preview of Bounce moves the dot along its radius', async () => {
   const app = await launchApp();
   await app.tapDisc(start);
   await app.longPress(start);
-  await pressButtons(app, 'Planets', 'Bounce');
+  await app.pressButtons('Planets', 'Bounce');
   expect(probePaint(app, start, apex)).toEqual([true, false]);
 
   await app.advanceTime(1000);
@@ -123,7 +121,7 @@ test('Android Back closes the menu and discards its preview', async () => {
   const [, handleBack] = addListener.mock.lastCall!;
 
   const isHandled = await act(() => (handleBack as () => boolean)());
-  await app.settle();
+  await app.flushLayout();
 
   expect(isHandled).toBe(true);
   expect(app.hasControl('Done')).toBe(false);

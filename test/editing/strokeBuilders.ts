@@ -9,8 +9,10 @@ import { buildStroke } from '../storage/discBuilders';
 
 const DEFAULT_WIDTH_PT = 4;
 
+type PointWithOptionalWidth = Point & { widthPt?: number };
+
 /** One subpath through `points`. */
-export function buildPolyline(points: readonly (Point & { widthPt?: number })[]): Geometry {
+export function buildPolyline(points: readonly PointWithOptionalWidth[]): Geometry {
   const values: number[] = [];
   points.forEach((point, index) =>
     appendPoint(values, { widthPt: DEFAULT_WIDTH_PT, ...point }, index === 0),
@@ -22,7 +24,7 @@ export function buildLine(start: Point, end: Point, overrides?: Partial<Stroke>)
   return buildStroke({ geometry: buildPolyline([start, end]), ...overrides });
 }
 
-export function buildDot(center: Point, overrides?: Partial<Stroke>): Stroke {
+export function buildDot(center: PointWithOptionalWidth, overrides?: Partial<Stroke>): Stroke {
   return buildStroke({ geometry: buildPolyline([center]), ...overrides });
 }
 

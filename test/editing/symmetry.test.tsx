@@ -4,9 +4,9 @@ import * as fc from 'fast-check';
 import { createDisc } from '../../src/model/disc';
 import { discOpened } from '../../src/store/documentSlice';
 import { launchApp, SHORT_STROKE, SHORT_STROKE_CENTER } from '../driver/launchApp';
-import { pressButtons } from '../export/exportSheetDriver';
+import { launchWithDotLayers, launchWithStroke } from '../driver/launchScenarios';
 import { angleArbitrary, createPointArbitrary, SEED, symmetryArbitrary } from './arbitraries';
-import { countUndoSteps, launchWithDotLayers, launchWithStroke, probePaint } from './editingDriver';
+import { countUndoSteps, probePaint } from './editingDriver';
 import { buildDrawing, buildLayer } from './strokeBuilders';
 
 const MIRRORED_CENTER = { x: -90, y: -40 };
@@ -72,7 +72,7 @@ describe('Radial', () => {
   test('can be turned off again', async () => {
     const app = await launchWithStroke();
 
-    await pressButtons(app, 'Radial', 'Done', 'Radial', 'Turn Radial off');
+    await app.pressButtons('Radial', 'Done', 'Radial', 'Turn Radial off');
 
     expect(app.getControl('Radial')).not.toBeChecked();
   });
@@ -81,7 +81,7 @@ describe('Radial', () => {
 describe('the eraser', () => {
   test('cuts both copies of a mirrored stroke in one undo step', async () => {
     const app = await launchWithStroke();
-    await pressButtons(app, 'H-Mirror', 'Erase');
+    await app.pressButtons('H-Mirror', 'Erase');
 
     await app.drawStroke([
       { x: -90, y: -60 },
@@ -98,12 +98,12 @@ describe('the eraser', () => {
 
   test('cuts what passes under a resting finger on a turning disc', async () => {
     const app = await launchWithStroke();
-    await pressButtons(app, 'Erase', 'Auto');
+    await app.pressButtons('Erase', 'Auto');
 
     await app.holdPointer({ x: 90, y: 40 }, 4000);
     await app.pressButton('Auto');
     await act(() => app.studio.turntable.reset(0));
-    await app.settle();
+    await app.flushLayout();
 
     expect(probePaint(app, { x: 70, y: -40 }, SHORT_STROKE_CENTER, { x: 110, y: -40 })).toEqual([
       true,

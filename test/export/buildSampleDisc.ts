@@ -1,14 +1,9 @@
-import { appendPoint, createGeometry } from '../../src/model/geometry';
+import { createGeometry } from '../../src/model/geometry';
 import type { Disc, Geometry } from '../../src/model/records';
 import { StrokeBuilder } from '../../src/model/StrokeBuilder';
 import { createRotation, createTranslation, rotatePoint } from '../../src/model/transform';
+import { buildDot, buildPolyline } from '../editing/strokeBuilders';
 import { buildDisc, buildStroke, updateLayer } from '../storage/discBuilders';
-
-export function buildDot(widthPt: number, x = 0, y = 0): Geometry {
-  const values: number[] = [];
-  appendPoint(values, { x, y, widthPt }, true);
-  return createGeometry(values);
-}
 
 /** A drag from `startRadiusPt` outward on a disc that turns by 140°. */
 function buildSpiral(
@@ -32,7 +27,7 @@ function buildSpiral(
 /** All three brushes, pressure, a dot, copies, paint past the edge, mirrors and a hidden layer. */
 export function buildSampleDisc(): Disc {
   const getPressedWidthPt = (progress: number) => 2 + 9 * Math.sin(progress * Math.PI);
-  const dot = buildDot(12);
+  const dot = buildPolyline([{ x: 0, y: 0, widthPt: 12 }]);
   let disc = buildDisc(
     [
       buildStroke({ geometry: buildSpiral(20, () => 4), colorIndex: 0 }),
@@ -47,7 +42,7 @@ export function buildSampleDisc(): Disc {
       buildStroke({ geometry: dot, transform: createTranslation(0, -170), colorIndex: 6 }),
       buildStroke({ geometry: buildSpiral(110, getPressedWidthPt), transform: createRotation(75) }),
     ],
-    [buildStroke({ geometry: buildDot(60), colorIndex: 1 })],
+    [buildDot({ x: 0, y: 0, widthPt: 60 }, { colorIndex: 1 })],
   );
   disc = updateLayer(disc, 0, { radialCount: 3 });
   disc = updateLayer(disc, 1, { hMirror: true, offsetDeg: 20 });
@@ -60,9 +55,13 @@ export function getPaintWheelPoint(colorIndex: number) {
 }
 
 export function buildPaintWheelDisc(): Disc {
-  const strokes = Array.from({ length: 12 }, (_, colorIndex) => {
-    const { x, y } = getPaintWheelPoint(colorIndex);
-    return buildStroke({ geometry: buildDot(30, x, y), colorIndex });
-  });
+  const strokes = Array.from({ length: 12 }, (_, colorIndex) =>
+    buildDot({ ...getPaintWheelPoint(colorIndex), widthPt: 30 }, { colorIndex }),
+  );
   return buildDisc(strokes);
+}
+
+/** One dot of the default paint, 100 pt to the right of the center. */
+export function buildDotDisc(): Disc {
+  return buildDisc([buildDot({ x: 100, y: 0, widthPt: 30 })]);
 }

@@ -1,19 +1,15 @@
 import { launchApp, type App } from '../driver/launchApp';
-import { decodePixels } from './decodePixels';
-import {
-  buildDotDisc,
-  exportAndShare,
-  launchWithDisc,
-  pressButtons,
-  runExport,
-} from './exportSheetDriver';
+import { launchWithDisc } from '../driver/launchScenarios';
+import { decodePixels } from '../driver/pixels';
+import { buildDotDisc } from './buildSampleDisc';
+import { exportAndShare, runExport } from './exportSheetDriver';
 
 const listExportedFiles = (app: App) => app.services.files.listUris('cache', 'exports');
 
 /** Two Strobe steps make the cheapest video to render. */
 async function openSheetForShortVideo() {
   const app = await launchWithDisc({ ...buildDotDisc(), strobeStepCount: 2 });
-  await pressButtons(app, 'Play', 'Strobe', 'Export', '720');
+  await app.pressButtons('Play', 'Strobe', 'Export', '720');
   return app;
 }
 
@@ -40,9 +36,9 @@ test('a PNG shows the disc at the angle of the Studio', async () => {
   await app.advanceTime(1000);
   await app.setButtonHeld('Rotate right', false);
 
-  const { getHexAt } = decodePixels((await exportAndShare(app, 'PNG')).bytes);
+  const { getRgbaHexAt } = decodePixels((await exportAndShare(app, 'PNG')).bytes);
 
-  expect(getHexAt({ x: 0, y: 100 })).toBe('#FFC93CFF');
+  expect(getRgbaHexAt({ x: 0, y: 100 })).toBe('#FFC93CFF');
 });
 
 test('exporting and sharing ask for no permission', async () => {
@@ -55,7 +51,7 @@ test('exporting and sharing ask for no permission', async () => {
 
 test('Save to Photos adds the file and says so', async () => {
   const app = await launchWithDisc();
-  await pressButtons(app, 'Export', 'PNG');
+  await app.pressButtons('Export', 'PNG');
   await runExport(app);
 
   await app.pressButton('Save to Photos');
@@ -108,7 +104,7 @@ test('a cancelled export is not reported as a failure', async () => {
 test('a full disk shows "Not enough space"', async () => {
   const app = await launchWithDisc();
   app.services.files.isDiskFull = true;
-  await pressButtons(app, 'Export', 'PNG');
+  await app.pressButtons('Export', 'PNG');
 
   await runExport(app);
 
@@ -118,7 +114,7 @@ test('a full disk shows "Not enough space"', async () => {
 test('a failed export can be started again', async () => {
   const app = await launchWithDisc();
   app.services.files.isDiskFull = true;
-  await pressButtons(app, 'Export', 'PNG');
+  await app.pressButtons('Export', 'PNG');
   await runExport(app);
   app.services.files.isDiskFull = false;
 

@@ -1,9 +1,11 @@
+import { launchWithDisc } from '../driver/launchScenarios';
 import { updateLayer } from '../storage/discBuilders';
-import { buildDotDisc, exportAndShare, launchWithDisc, pressButtons } from './exportSheetDriver';
+import { buildDotDisc } from './buildSampleDisc';
+import { exportAndShare } from './exportSheetDriver';
 
 async function openSheetInGear3(radialCount: number) {
   const app = await launchWithDisc(updateLayer(buildDotDisc(), 0, { radialCount }));
-  await pressButtons(app, 'Play', 'Gear 3', 'Export');
+  await app.pressButtons('Play', 'Gear 3', 'Export');
   return app;
 }
 
@@ -19,7 +21,7 @@ test('Smooth turns on for a disc that would freeze, and says why', async () => {
 test('Smooth stays off in a format that shows the same disc correctly', async () => {
   const app = await openSheetInGear3(12);
 
-  await pressButtons(app, 'GIF', 'MP4');
+  await app.pressButtons('GIF', 'MP4');
 
   expect(app.getControl('Smooth')).not.toBeChecked();
 });
@@ -27,7 +29,7 @@ test('Smooth stays off in a format that shows the same disc correctly', async ()
 test('an automatic Smooth can be turned off', async () => {
   const app = await openSheetInGear3(15);
 
-  await pressButtons(app, 'GIF', 'Smooth');
+  await app.pressButtons('GIF', 'Smooth');
 
   expect(app.view.getByText('480 × 480 · 1 s loop · 15 fps')).toBeOnTheScreen();
 });
@@ -37,7 +39,7 @@ test('a lower gear is advised where Smooth is not enough', async () => {
     updateLayer(buildDotDisc(), 0, { radialCount: 23, central: true }),
   );
 
-  await pressButtons(app, 'Play', 'Gear 3', 'Export', 'GIF');
+  await app.pressButtons('Play', 'Gear 3', 'Export', 'GIF');
 
   expect(app.view.getByText(/Choose a lower gear/)).toBeOnTheScreen();
 });
@@ -45,7 +47,7 @@ test('a lower gear is advised where Smooth is not enough', async () => {
 test('the summary gives the size, length and music of the video', async () => {
   const app = await launchWithDisc();
 
-  await pressButtons(app, 'Play', 'Lantern', 'Export', '16 s');
+  await app.pressButtons('Play', 'Lantern', 'Export', '16 s');
 
   expect(app.view.getByText('1024 × 1024 · 8 turns · 16 s · with Lantern')).toBeOnTheScreen();
 });
@@ -53,7 +55,7 @@ test('the summary gives the size, length and music of the video', async () => {
 test('the number of slits starts at the symmetry of the disc', async () => {
   const app = await openSheetInGear3(9);
 
-  await pressButtons(app, 'Print', 'Viewing slits');
+  await app.pressButtons('Print', 'Viewing slits');
 
   expect(app.view.getByText('9 slits')).toBeOnTheScreen();
 });

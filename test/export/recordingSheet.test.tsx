@@ -1,5 +1,6 @@
 import type { App } from '../driver/launchApp';
-import { launchWithDisc, pressButtons, runExport } from './exportSheetDriver';
+import { launchWithDisc } from '../driver/launchScenarios';
+import { runExport } from './exportSheetDriver';
 
 const QUESTION = 'Discard this recording?';
 
@@ -8,14 +9,14 @@ const isSheetOpen = (app: App) =>
 
 async function launchWithRecording() {
   const app = await launchWithDisc();
-  await pressButtons(app, 'REC', 'REC', '720');
+  await app.pressButtons('REC', 'REC', '720');
   return app;
 }
 
 test('an unsaved recording stays if the user declines to discard it', async () => {
   const app = await launchWithRecording();
 
-  await pressButtons(app, 'Close', 'Keep it');
+  await app.pressButtons('Close', 'Keep it');
 
   expect(isSheetOpen(app)).toBe(true);
   expect(app.store.getState().recording.recording).not.toBeNull();
@@ -24,7 +25,7 @@ test('an unsaved recording stays if the user declines to discard it', async () =
 test('Discard closes the sheet and releases the recording', async () => {
   const app = await launchWithRecording();
 
-  await pressButtons(app, 'Close', 'Discard');
+  await app.pressButtons('Close', 'Discard');
 
   expect(isSheetOpen(app)).toBe(false);
   expect(app.store.getState().recording.recording).toBeNull();
@@ -34,7 +35,7 @@ test('a recording that is saved to Photos closes without a question', async () =
   const app = await launchWithRecording();
   await runExport(app);
 
-  await pressButtons(app, 'Save to Photos', 'Close');
+  await app.pressButtons('Save to Photos', 'Close');
 
   expect(isSheetOpen(app)).toBe(false);
 });
@@ -43,7 +44,7 @@ test('a recording that was only shared still asks, since the share may have been
   const app = await launchWithRecording();
   await runExport(app);
 
-  await pressButtons(app, 'Share', 'Close');
+  await app.pressButtons('Share', 'Close');
 
   expect(app.view.getByText(QUESTION)).toBeOnTheScreen();
 });

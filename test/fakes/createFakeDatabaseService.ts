@@ -1,4 +1,5 @@
-import { existsSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
@@ -38,9 +39,15 @@ function runStatement(database: DatabaseSync, { sql, parameters = [] }: SqlState
     .map((row) => ({ ...row }));
 }
 
+/** Creates the directory on first use, so that an unused service leaves nothing to delete. */
+function openFile(filePath: string): DatabaseSync {
+  mkdirSync(dirname(filePath), { recursive: true });
+  return new DatabaseSync(filePath, { enableForeignKeyConstraints: false });
+}
+
 /** Real SQLite on a real file. Pass the same instance to a second launch to relaunch the app. */
 export function createFakeDatabaseService(
-  filePath = join(mkdtempSync(join(tmpdir(), 'spin-art-database-')), 'spin-art.sqlite'),
+  filePath = join(tmpdir(), `spin-art-database-${randomUUID()}`, 'spin-art.sqlite'),
 ): FakeDatabaseService {
   let openDatabase: DatabaseSync | null = null;
   let maxPageCount = MAX_PAGE_COUNT;
@@ -83,7 +90,7 @@ export function createFakeDatabaseService(
     beforeStatement: null,
     async open() {
       service.killConnection();
-      openDatabase = new DatabaseSync(filePath, { enableForeignKeyConstraints: false });
+      openDatabase = openFile(filePath);
       return createConnection(openDatabase);
     },
     async archiveFile(archiveName) {
@@ -96,7 +103,7 @@ export function createFakeDatabaseService(
       maxPageCount = isDiskFull ? 1 : MAX_PAGE_COUNT;
     },
     query(sql, parameters) {
-      const database = new DatabaseSync(filePath, { enableForeignKeyConstraints: false });
+      const database = openFile(filePath);
       try {
         return runStatement(database, { sql, parameters });
       } finally {

@@ -1,15 +1,16 @@
 import { PAINT_COLORS } from '../../src/model/colors';
+import { launchWithDisc } from '../driver/launchScenarios';
+import { decodePixels } from '../driver/pixels';
 import { buildPaintWheelDisc, getPaintWheelPoint } from '../export/buildSampleDisc';
-import { decodePixels } from '../export/decodePixels';
-import { exportAndShare, launchWithDisc } from '../export/exportSheetDriver';
+import { exportAndShare } from '../export/exportSheetDriver';
 import { readGifDelays } from '../export/readGifDelays';
 
 test.each(['PNG', 'GIF'])('all twelve paints keep their exact color in a %s', async (format) => {
   const app = await launchWithDisc(buildPaintWheelDisc());
 
-  const { getHexAt } = decodePixels((await exportAndShare(app, format)).bytes);
+  const { getRgbaHexAt } = decodePixels((await exportAndShare(app, format)).bytes);
 
-  expect(PAINT_COLORS.map((_, index) => getHexAt(getPaintWheelPoint(index)))).toEqual(
+  expect(PAINT_COLORS.map((_, index) => getRgbaHexAt(getPaintWheelPoint(index)))).toEqual(
     PAINT_COLORS.map(({ hex }) => `${hex}FF`),
   );
 });

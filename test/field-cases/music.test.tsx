@@ -1,7 +1,6 @@
+import { SAVE_DELAY_MS } from '../../src/storage/createAutosave';
 import type { App } from '../driver/launchApp';
 import { importFile, launchPlayer } from '../player/playerDriver';
-
-const AUTOSAVE_DELAY_MS = 500;
 
 function expectStoredFilePlaying({ services: { audio, files } }: App) {
   expect(audio.getPlayingTracks()).toEqual([
@@ -32,7 +31,7 @@ test('a content URI with no name or extension plays with a fallback title', asyn
 test('an imported track plays after the container path has changed', async () => {
   const app = await launchPlayer();
   await importFile(app, { name: 'Waltz.m4a' });
-  await app.advanceTime(AUTOSAVE_DELAY_MS);
+  await app.advanceTime(SAVE_DELAY_MS);
 
   app.services.files.moveContainer();
   const updatedApp = await app.relaunch();

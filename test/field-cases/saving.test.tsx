@@ -28,7 +28,7 @@ async function drawOnFullDisk(app: App) {
   await app.advanceTime(SAVE_DELAY_MS);
 }
 
-test('three launches that quit at once leave the drawing intact', async () => {
+test('repeated launches that quit at once leave the drawing intact', async () => {
   let app = await launchWithStoredStrokes(2);
   const strokes = app.getStrokes();
 

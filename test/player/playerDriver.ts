@@ -1,5 +1,3 @@
-import { getPaintHex } from '../../src/model/colors';
-import { DEFAULT_SETTINGS } from '../../src/model/settings';
 import {
   getAngleDeg,
   normalizeSignedAngleDeg,
@@ -7,7 +5,7 @@ import {
   rotatePoint,
 } from '../../src/model/transform';
 import type { PickedDocument } from '../../src/services/systemServices';
-import { type App, launchApp, readCanvasPixels } from '../driver/launchApp';
+import { launchApp, PAINT_HEX, readCanvasPixels, type App } from '../driver/launchApp';
 import { M4A_BYTES } from './setUpPlayback';
 
 const DOT_CENTER = { x: 120, y: 0 };
@@ -23,10 +21,9 @@ export async function launchPlayer(): Promise<App> {
 /** Finds the dot in the Player's pixels and returns its angle, in [-180, 180). */
 export function readDotAngleDeg(app: App): number {
   const pixels = readCanvasPixels(app.view.getByRole('img', { name: /(Turning|Stopped) disc/ }));
-  const paintHex = getPaintHex(DEFAULT_SETTINGS.paintColorIndex);
   const paintedPoints = Array.from({ length: 1440 }, (_, index) =>
     rotatePoint(DOT_CENTER, index / 4),
-  ).filter((point) => pixels.getHexAt(point) === paintHex);
+  ).filter((point) => pixels.getHexAt(point) === PAINT_HEX);
   if (paintedPoints.length === 0) throw new Error('The Player does not show the dot');
   const pointSum = paintedPoints.reduce((sum, { x, y }) => ({ x: sum.x + x, y: sum.y + y }));
   return normalizeSignedAngleDeg(getAngleDeg(ORIGIN, pointSum));

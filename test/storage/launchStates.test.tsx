@@ -12,7 +12,17 @@ async function launchAndFailToRender() {
   await app.advanceTime(1000);
   await app.drawStroke(SHORT_STROKE, { durationMs: 32 });
   await act(() => {
-    app.store.dispatch(discsListed([{ id: 'invalid', updatedAtMs: NaN, deletedAtMs: null }]));
+    app.store.dispatch(
+      discsListed([
+        {
+          id: 'invalid',
+          title: 'Invalid',
+          turntableColorIndex: 0,
+          updatedAtMs: NaN,
+          deletedAtMs: null,
+        },
+      ]),
+    );
   });
   await app.pressButton('My discs');
   return app;

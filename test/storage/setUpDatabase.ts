@@ -1,3 +1,6 @@
+import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
+
 import type { Disc } from '../../src/model/records';
 import type { DatabaseConnection } from '../../src/services/DatabaseService';
 import { openDatabase } from '../../src/storage/openDatabase';
@@ -11,6 +14,7 @@ afterEach(() => disposers.splice(0).forEach((dispose) => dispose()));
 /** Returns a database service whose file is deleted after the test. */
 export function createTemporaryDatabase() {
   const database = createFakeDatabaseService();
+  mkdirSync(dirname(database.filePath));
   disposers.push(database.dispose);
   return database;
 }

@@ -10,8 +10,6 @@ import {
 
 const PALM_POINT = { x: -80, y: 80 };
 
-afterEach(() => jest.restoreAllMocks());
-
 test('on Android, a palm with the pointerType of the previous stylus does not block the stylus', async () => {
   const app = await launchApp();
   jest.replaceProperty(Platform, 'OS', 'android');

@@ -1,5 +1,5 @@
+import { decodePixels } from '../../../test/driver/pixels';
 import { buildSampleDisc } from '../../../test/export/buildSampleDisc';
-import { decodePixels } from '../../../test/export/decodePixels';
 import { exportBytes } from '../../../test/export/exportBytes';
 import { readGifDelays } from '../../../test/export/readGifDelays';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
@@ -18,9 +18,9 @@ test('Strobe gives one frame per step', async () => {
 });
 
 test('the corners are an opaque shade of the turntable', async () => {
-  const { getHexAt } = decodePixels(await createGifBytes());
+  const { getRgbaHexAt } = decodePixels(await createGifBytes());
 
-  expect(getHexAt({ x: 170, y: 170 })).toBe('#09090CFF');
+  expect(getRgbaHexAt({ x: 170, y: 170 })).toBe('#09090CFF');
 });
 
 test('the GIF loops forever', async () => {

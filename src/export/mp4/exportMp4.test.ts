@@ -1,4 +1,4 @@
-import { decodePixels } from '../../../test/export/decodePixels';
+import { decodePixels } from '../../../test/driver/pixels';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { getColorDistance } from '../../../test/video/getColorDistance';
 import { createMp4Job, runVideoJob } from '../../../test/video/runVideoJob';

@@ -1,9 +1,10 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 
-import { decodePixels } from '../../../test/export/decodePixels';
+import { decodePixels } from '../../../test/driver/pixels';
+import { buildDotDisc } from '../../../test/export/buildSampleDisc';
 import { buildDisc, buildStrokes, updateLayer } from '../../../test/storage/discBuilders';
 import { getColorDistance } from '../../../test/video/getColorDistance';
-import { DOT_DISC, runVideoJob } from '../../../test/video/runVideoJob';
+import { runVideoJob } from '../../../test/video/runVideoJob';
 import { RASTER_SIZE_PX, setUpRecording } from '../../../test/video/setUpRecording';
 import { addLayer } from '../../model/layerEdits';
 import type { Point } from '../../model/records';
@@ -59,36 +60,36 @@ function readStudioPixels(studio: Studio) {
 }
 
 test('a recording replays to the same final picture as the Studio', async () => {
-  const session = setUpRecording();
-  const { dispatch } = session.store;
-  session.startRecording();
+  const app = setUpRecording();
+  const { dispatch } = app.store;
+  app.startRecording();
   dispatch(discPropertiesChanged({ isAutoOn: true, turntableColorIndex: 4 }));
-  session.drawLine({ x: 20, y: 0 }, { x: 160, y: 0 });
-  dispatch(toggleLayerFlag('hMirror'));
+  app.drawLine({ x: 20, y: 0 }, { x: 160, y: 0 });
+  dispatch(toggleLayerFlag(app.studio.getState().disc.activeLayerId, 'hMirror'));
   dispatch(settingsChanged({ tool: 'glow', paintColorIndex: 5 }));
-  session.drawLine({ x: 0, y: -150 }, { x: 60, y: 40 });
+  app.drawLine({ x: 0, y: -150 }, { x: 60, y: 40 });
   dispatch(settingsChanged({ tool: 'eraser' }));
-  session.drawLine({ x: 90, y: -90 }, { x: 90, y: 90 });
+  app.drawLine({ x: 90, y: -90 }, { x: 90, y: 90 });
   dispatch(settingsChanged({ tool: 'fling', paintColorIndex: 0 }));
-  session.drawLine({ x: -140, y: 0 }, { x: 0, y: 140 });
-  session.drawLine({ x: -100, y: 100 }, { x: 100, y: 100 });
+  app.drawLine({ x: -140, y: 0 }, { x: 0, y: 140 });
+  app.drawLine({ x: -100, y: 100 }, { x: 100, y: 100 });
   dispatch(editUndone());
   jest.advanceTimersByTime(500);
 
-  const replayedPixels = await replayLastFrame(session.stopRecording());
+  const replayedPixels = await replayLastFrame(app.stopRecording());
 
-  const studioPixels = readStudioPixels(session.studio);
+  const studioPixels = readStudioPixels(app.studio);
   const differences = replayedPixels.map((value, index) => Math.abs(value - studioPixels[index]!));
   expect(differences.reduce((max, difference) => Math.max(max, difference))).toBeLessThan(3);
 });
 
 test('a stroke grows in the video as it was drawn', async () => {
-  const session = setUpRecording();
-  session.store.dispatch(settingsChanged({ brushSizePt: 12 }));
-  session.startRecording();
-  session.drawLine({ x: -150, y: 0 }, { x: 150, y: 0 });
+  const app = setUpRecording();
+  app.store.dispatch(settingsChanged({ brushSizePt: 12 }));
+  app.startRecording();
+  app.drawLine({ x: -150, y: 0 }, { x: 150, y: 0 });
 
-  const frames = await exportFrames(session.stopRecording());
+  const frames = await exportFrames(app.stopRecording());
 
   const middleFrame = frames[Math.floor(frames.length / 2)]!;
   expect(hasColor(middleFrame, { x: -100, y: 0 }, YELLOW)).toBe(true);
@@ -97,66 +98,66 @@ test('a stroke grows in the video as it was drawn', async () => {
 });
 
 test('the eraser removes paint in the video before the finger lifts', async () => {
-  const session = setUpRecording(DOT_DISC);
-  session.store.dispatch(settingsChanged({ tool: 'eraser', brushSizePt: 12 }));
-  session.startRecording();
-  session.dragPointer({ x: 100, y: -60 }, { x: 100, y: 60 });
+  const app = setUpRecording(buildDotDisc());
+  app.store.dispatch(settingsChanged({ tool: 'eraser', brushSizePt: 12 }));
+  app.startRecording();
+  app.dragPointer({ x: 100, y: -60 }, { x: 100, y: 60 });
 
-  const frames = await exportFrames(session.stopRecording());
+  const frames = await exportFrames(app.stopRecording());
 
   expect(hasColor(frames[0]!, { x: 100, y: 0 }, YELLOW)).toBe(true);
   expect(hasColor(frames.at(-1)!, { x: 100, y: 0 }, MIDNIGHT)).toBe(true);
 });
 
 test('layers below the active one are opaque', async () => {
-  const session = setUpRecording(DOT_DISC);
-  session.store.dispatch(editDrawing(addLayer));
-  session.startRecording();
+  const app = setUpRecording(buildDotDisc());
+  app.store.dispatch(editDrawing(addLayer));
+  app.startRecording();
 
-  const [frame] = await exportFrames(session.stopRecording());
+  const [frame] = await exportFrames(app.stopRecording());
 
   expect(hasColor(frame!, { x: 100, y: 0 }, YELLOW)).toBe(true);
 });
 
 test('a hidden layer appears when a stroke starts on it', async () => {
-  const session = setUpRecording(updateLayer(DOT_DISC, 0, { isVisible: false }));
-  session.startRecording();
-  session.dragPointer({ x: -150, y: 0 }, { x: -50, y: 0 });
+  const app = setUpRecording(updateLayer(buildDotDisc(), 0, { isVisible: false }));
+  app.startRecording();
+  app.dragPointer({ x: -150, y: 0 }, { x: -50, y: 0 });
 
-  const frames = await exportFrames(session.stopRecording());
+  const frames = await exportFrames(app.stopRecording());
 
   expect(hasColor(frames[0]!, { x: 100, y: 0 }, MIDNIGHT)).toBe(true);
   expect(hasColor(frames.at(-1)!, { x: 100, y: 0 }, YELLOW)).toBe(true);
 });
 
 test('a pause is one file with a repeat count', async () => {
-  const session = setUpRecording(DOT_DISC);
-  session.startRecording();
+  const app = setUpRecording(buildDotDisc());
+  app.startRecording();
   jest.advanceTimersByTime(120_000);
 
-  const frames = await exportFrames(session.stopRecording());
+  const frames = await exportFrames(app.stopRecording());
 
   expect(frames.map(({ repeatCount }) => repeatCount)).toEqual([3600]);
 });
 
 test('the strokes of a turning disc are drawn once for all frames', async () => {
-  const session = setUpRecording({ ...buildDisc(buildStrokes(50)), isAutoOn: true });
-  session.startRecording();
+  const app = setUpRecording({ ...buildDisc(buildStrokes(50)), isAutoOn: true });
+  app.startRecording();
   jest.advanceTimersByTime(1000);
   const drawStroke = jest.spyOn(StrokePainter.prototype, 'draw');
 
-  await exportFrames(session.stopRecording());
+  await exportFrames(app.stopRecording());
 
   expect(drawStroke).toHaveBeenCalledTimes(50);
   drawStroke.mockRestore();
 });
 
 test('a recording whose images cannot fit is refused before any file is written', async () => {
-  const session = setUpRecording({ ...DOT_DISC, isAutoOn: true });
-  session.startRecording();
+  const app = setUpRecording({ ...buildDotDisc(), isAutoOn: true });
+  app.startRecording();
   jest.advanceTimersByTime(120_000);
-  const input = { recording: session.stopRecording(), sizePx: RASTER_SIZE_PX };
-  const { services } = session;
+  const input = { recording: app.stopRecording(), sizePx: RASTER_SIZE_PX };
+  const { services } = app;
   // Enough for the video, but only for a part of the 3,600 images.
   services.files.availableByteCount = 13_500_000;
   const writeBytes = jest.spyOn(services.files, 'writeBytes');

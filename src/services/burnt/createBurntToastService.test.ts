@@ -7,10 +7,7 @@ jest.mock('burnt', () => ({ alert: jest.fn(), toast: jest.fn() }));
 
 const LONG_MESSAGE = 'A disc can have at most 24 layers';
 
-afterEach(() => {
-  jest.restoreAllMocks();
-  jest.clearAllMocks();
-});
+afterEach(() => jest.clearAllMocks());
 
 test('a short message is the title of a toast', () => {
   createBurntToastService().showToast('success', 'Saved to Photos');

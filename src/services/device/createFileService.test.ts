@@ -10,7 +10,6 @@ const files = createFileService();
 const getUri = (relativePath: string) => files.resolveUri('cache', `test/${relativePath}`);
 
 afterEach(async () => {
-  jest.restoreAllMocks();
   await files.deleteDirectory(getUri(''));
 });
 

@@ -9,10 +9,7 @@ jest.mock('expo-haptics', () => ({
   performAndroidHapticsAsync: jest.fn(async () => {}),
 }));
 
-afterEach(() => {
-  jest.restoreAllMocks();
-  jest.clearAllMocks();
-});
+afterEach(() => jest.clearAllMocks());
 
 test('iOS uses the selection feedback generator', () => {
   createHapticsService().playHaptic('selection');

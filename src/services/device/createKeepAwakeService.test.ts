@@ -7,8 +7,6 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 
-afterEach(() => jest.restoreAllMocks());
-
 test('each tag reaches the library, so that one user does not release another', () => {
   const keepAwake = createKeepAwakeService();
 

@@ -30,7 +30,6 @@ beforeEach(() => {
   jest.clearAllMocks();
   setPermissionStatus(PermissionStatus.GRANTED);
 });
-afterEach(() => jest.restoreAllMocks());
 
 test('saving requests write-only access', async () => {
   await photoLibrary.saveFile(URI);

@@ -11,10 +11,7 @@ const REQUEST = {
   anchor: { x: 10, y: 20, width: 100, height: 44 },
 };
 
-afterEach(() => {
-  jest.restoreAllMocks();
-  jest.clearAllMocks();
-});
+afterEach(() => jest.clearAllMocks());
 
 test('iOS gets the popover anchor and no MIME type', async () => {
   await createSharingService().shareFile(REQUEST);

@@ -12,7 +12,7 @@ const removeListener = jest.fn();
 const FRAMES = [{ uri: 'file:///cache/0.jpg', repeatCount: 30 }];
 const OUTPUT_URI = 'file:///cache/disc.mp4';
 
-function encode(overrides: Partial<VideoEncodeOptions> = {}, audioUri: string | null = null) {
+function encodeSample(overrides: Partial<VideoEncodeOptions> = {}, audioUri: string | null = null) {
   return createVideoEncoderService().encode(FRAMES, audioUri, 1440, {
     outputUri: OUTPUT_URI,
     framesPerSecond: 30,
@@ -31,7 +31,7 @@ beforeEach(() => {
 });
 
 test('passes the audio file and its plan as one record', async () => {
-  await encode({ audioPlan: { rate: 2, segmentDurationsMs: [2000] } }, 'file:///loop.wav');
+  await encodeSample({ audioPlan: { rate: 2, segmentDurationsMs: [2000] } }, 'file:///loop.wav');
 
   expect(nativeModule.encode.mock.calls[0]![0].audio).toEqual({
     uri: 'file:///loop.wav',
@@ -44,14 +44,14 @@ test('reports a size that the native encoder substituted', async () => {
   const onSizeFallback = jest.fn();
   nativeModule.encode.mockResolvedValue(1088);
 
-  await encode({ onSizeFallback });
+  await encodeSample({ onSizeFallback });
 
   expect(onSizeFallback).toHaveBeenCalledWith(1088);
 });
 
 test('ignores the progress of another job', async () => {
   const onProgress = jest.fn();
-  const result = encode({ onProgress });
+  const result = encodeSample({ onProgress });
   const emitProgress = nativeModule.addListener.mock.calls[0]![1];
 
   emitProgress({ outputUri: 'file:///cache/other.mp4', fraction: 0.9 });
@@ -63,7 +63,7 @@ test('ignores the progress of another job', async () => {
 
 test('aborting cancels the native job', async () => {
   const controller = new AbortController();
-  const result = encode({ signal: controller.signal });
+  const result = encodeSample({ signal: controller.signal });
 
   controller.abort();
   await result;
@@ -75,7 +75,7 @@ test('an aborted signal starts no native job', async () => {
   const controller = new AbortController();
   controller.abort();
 
-  await expect(encode({ signal: controller.signal })).rejects.toMatchObject({
+  await expect(encodeSample({ signal: controller.signal })).rejects.toMatchObject({
     code: 'ERR_CANCELLED',
   });
   expect(nativeModule.encode).not.toHaveBeenCalled();
@@ -84,7 +84,7 @@ test('an aborted signal starts no native job', async () => {
 test('a failed job removes its progress listener', async () => {
   nativeModule.encode.mockRejectedValue({ code: 'ENOSPC' });
 
-  await expect(encode()).rejects.toEqual({ code: 'ENOSPC' });
+  await expect(encodeSample()).rejects.toEqual({ code: 'ENOSPC' });
 
   expect(removeListener).toHaveBeenCalledTimes(1);
 });

@@ -14,7 +14,7 @@ async function launchWithAutoOn() {
   return app;
 }
 
-test.each(['inactive', 'background'])('becoming %s saves at once', async (appState) => {
+test.each(['inactive', 'background'] as const)('becoming %s saves at once', async (appState) => {
   const app = await launchStore();
   const stroke = app.addStroke();
 

@@ -1,3 +1,4 @@
+import { readImagePixels } from '../../../test/driver/pixels';
 import { buildDisc, buildStroke } from '../../../test/storage/discBuilders';
 import { launchStore } from '../../../test/storage/launchStore';
 import { EXAMPLE_DISCS } from '../../model/examples/exampleDiscs';
@@ -10,9 +11,9 @@ import { openDisc, openExample } from './switchThunks';
 
 async function renderPixels({ layers }) {
   const image = await renderLayers(layers, 128);
-  const pixels = Buffer.from(image.readPixels());
+  const { bytes } = readImagePixels(image);
   image.dispose();
-  return pixels;
+  return bytes;
 }
 
 test.each(EXAMPLE_DISCS)('$title has identical pixels on another device', async (example) => {
@@ -26,7 +27,7 @@ test.each(EXAMPLE_DISCS)('$title has identical pixels on another device', async 
 
   await receiver.dispatch(importDisc(jest.fn()));
 
-  const { id } = receiver.getSession().discSummaries.find(({ title }) => title === example.title);
+  const { id } = receiver.getSession().discSummaries.find(({ title }) => title === example.title)!;
   await receiver.dispatch(openDisc(id));
   const pixels = await renderPixels(receiver.getDisc());
   expect(pixels.equals(await renderPixels(sender.getDisc()))).toBe(true);

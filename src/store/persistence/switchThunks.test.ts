@@ -108,7 +108,7 @@ test('the app reopens the disc last used, not the newest', async () => {
 test('opening the animation example turns Strobe on', async () => {
   const app = await launchStore();
 
-  await app.dispatch(openExample(EXAMPLE_DISCS.find(({ title }) => title === 'Swallows')));
+  await app.dispatch(openExample(EXAMPLE_DISCS.find(({ title }) => title === 'Swallows')!));
 
   expect(app.getState().settings.isStrobeOn).toBe(true);
 });

@@ -11,38 +11,38 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('a recording lasts as long as REC was on', () => {
-  const session = setUpRecording();
-  session.startRecording();
+  const app = setUpRecording();
+  app.startRecording();
 
   jest.advanceTimersByTime(5000);
 
-  expect(getRecordingDurationS(session.stopRecording())).toBeCloseTo(5, 0);
+  expect(getRecordingDurationS(app.stopRecording())).toBeCloseTo(5, 0);
 });
 
 test('a disc that does not change is one repeated frame', () => {
-  const session = setUpRecording();
-  session.startRecording();
+  const app = setUpRecording();
+  app.startRecording();
 
   jest.advanceTimersByTime(10_000);
 
-  expect(session.stopRecording().frames).toHaveLength(1);
+  expect(app.stopRecording().frames).toHaveLength(1);
 });
 
 test('at 90°/s every frame is 3° after the previous one, although the timer drifts', () => {
-  const session = setUpRecording(TURNING_DISC);
-  session.startRecording();
+  const app = setUpRecording(TURNING_DISC);
+  app.startRecording();
 
   jest.advanceTimersByTime(2000);
 
-  const frames = session.stopRecording().frames.slice(0, 60);
+  const frames = app.stopRecording().frames.slice(0, 60);
   frames.forEach((frame, index) => expect(frame.angleDeg).toBeCloseTo(index * 3));
 });
 
 test('recording dispatches no action while it runs', () => {
-  const session = setUpRecording(TURNING_DISC);
-  session.startRecording();
+  const app = setUpRecording(TURNING_DISC);
+  app.startRecording();
   const listener = jest.fn();
-  session.store.subscribe(listener);
+  app.store.subscribe(listener);
 
   jest.advanceTimersByTime(2000);
 
@@ -50,55 +50,55 @@ test('recording dispatches no action while it runs', () => {
 });
 
 test('recording stops by itself at exactly 2 minutes', () => {
-  const session = setUpRecording();
-  session.startRecording();
+  const app = setUpRecording();
+  app.startRecording();
 
   jest.advanceTimersByTime(130_000);
 
-  const { startMs, recording } = session.store.getState().recording;
+  const { startMs, recording } = app.store.getState().recording;
   expect(startMs).toBeNull();
   expect(getRecordingDurationS(recording!)).toBe(120);
 });
 
 test('backgrounding stops the recording and keeps it', () => {
-  const session = setUpRecording();
-  session.startRecording();
+  const app = setUpRecording();
+  app.startRecording();
   jest.advanceTimersByTime(3000);
 
-  session.store.dispatch(appStateChanged('background'));
+  app.store.dispatch(appStateChanged('background'));
   jest.advanceTimersByTime(3000);
 
-  expect(getRecordingDurationS(session.store.getState().recording.recording!)).toBeCloseTo(3, 0);
+  expect(getRecordingDurationS(app.store.getState().recording.recording!)).toBeCloseTo(3, 0);
 });
 
 test('Control Center does not stop the recording', () => {
-  const session = setUpRecording();
-  session.startRecording();
+  const app = setUpRecording();
+  app.startRecording();
 
-  session.store.dispatch(appStateChanged('inactive'));
+  app.store.dispatch(appStateChanged('inactive'));
 
-  expect(session.store.getState().recording.startMs).not.toBeNull();
+  expect(app.store.getState().recording.startMs).not.toBeNull();
 });
 
 test('a stroke that is in progress when the recording stops can be continued', () => {
-  const session = setUpRecording();
-  session.startRecording();
-  session.dragPointer(START, END);
+  const app = setUpRecording();
+  app.startRecording();
+  app.dragPointer(START, END);
 
-  session.stopRecording();
-  session.studio.handleInput({ type: 'move', pointerId: 0, position: { x: 100, y: 100 } });
-  session.liftPointer();
+  app.stopRecording();
+  app.studio.handleInput({ type: 'move', pointerId: 0, position: { x: 100, y: 100 } });
+  app.liftPointer();
 
-  expect(session.store.getState().document.disc.layers[0]!.strokes).toHaveLength(1);
+  expect(app.store.getState().document.disc.layers[0]!.strokes).toHaveLength(1);
 });
 
 test('the screen stays on only while recording', () => {
-  const session = setUpRecording();
-  const { activeTags } = session.services.keepAwake;
+  const app = setUpRecording();
+  const { activeTags } = app.services.keepAwake;
 
-  session.startRecording();
+  app.startRecording();
   expect(activeTags.size).toBe(1);
-  session.stopRecording();
+  app.stopRecording();
 
   expect(activeTags.size).toBe(0);
 });
