@@ -1,7 +1,7 @@
+import { updateLayerAt } from '../../test/builders/discs';
+import { buildDotDisc } from '../../test/builders/sampleDiscs';
 import { decodePixels } from '../../test/driver/pixels';
-import { buildDotDisc } from '../../test/export/buildSampleDisc';
 import { exportBytes } from '../../test/export/exportBytes';
-import { updateLayer } from '../../test/storage/discBuilders';
 import type { Artwork } from './ExportJob';
 import { exportPng } from './exportPng';
 import { rotateArtwork } from './rotateArtwork';
@@ -25,7 +25,7 @@ test('the disc reaches the side of the file and the corners are transparent', as
 });
 
 test('rotated artwork turns clockwise together with its mirror copies', async () => {
-  const mirroredDisc = updateLayer(buildDotDisc(), 0, { hMirror: true });
+  const mirroredDisc = updateLayerAt(buildDotDisc(), 0, { hMirror: true });
 
   const { getRgbaHexAt } = await renderPng(rotateArtwork(mirroredDisc, 45));
 
@@ -35,7 +35,7 @@ test('rotated artwork turns clockwise together with its mirror copies', async ()
 });
 
 test('a hidden layer is left out', async () => {
-  const { getRgbaHexAt } = await renderPng(updateLayer(buildDotDisc(), 0, { isVisible: false }));
+  const { getRgbaHexAt } = await renderPng(updateLayerAt(buildDotDisc(), 0, { isVisible: false }));
 
   expect(getRgbaHexAt({ x: 100, y: 0 })).toBe(MIDNIGHT);
 });

@@ -5,19 +5,12 @@ import {
   createPointArbitrary,
   layerArbitrary,
   SEED,
-} from '../../test/editing/arbitraries';
-import {
-  buildDot,
-  buildDrawing,
-  buildLayer,
-  buildLine,
-  buildPolyline,
-  listPoints,
-  listSegments,
-} from '../../test/editing/strokeBuilders';
+} from '../../test/builders/arbitraries';
+import { buildDrawing, buildLayer } from '../../test/builders/discs';
+import { buildDot, buildLine, buildPolyline } from '../../test/builders/strokes';
+import { listPoints, listSegments } from '../../test/driver/strokePoints';
 import { eraseStrokes } from './eraseStrokes';
-import { getDistanceToPaint, interpolatePoints } from './geometry';
-import type { StrokePoint } from './geometry';
+import { getDistanceToPaint, interpolatePoints, type StrokePoint } from './geometry';
 import type { Geometry, Layer, Point } from './records';
 import { getSymmetryTransforms } from './symmetry';
 

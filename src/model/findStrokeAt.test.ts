@@ -5,8 +5,10 @@ import {
   createPointArbitrary,
   layerArbitrary,
   SEED,
-} from '../../test/editing/arbitraries';
-import { buildDot, buildLayer, buildLine, listSegments } from '../../test/editing/strokeBuilders';
+} from '../../test/builders/arbitraries';
+import { buildLayer } from '../../test/builders/discs';
+import { buildDot, buildLine } from '../../test/builders/strokes';
+import { listSegments } from '../../test/driver/strokePoints';
 import { findStrokeAt } from './findStrokeAt';
 import { getDistanceToPaint } from './geometry';
 import type { Layer, Point, Stroke } from './records';

@@ -1,14 +1,10 @@
 import * as fc from 'fast-check';
 
-import { readImagePixels } from '../../test/driver/pixels';
-import { layerArbitrary, SEED } from '../../test/editing/arbitraries';
-import {
-  buildDot,
-  buildDrawing,
-  buildLayer,
-  listPoints,
-  matchPoint,
-} from '../../test/editing/strokeBuilders';
+import { layerArbitrary, SEED } from '../../test/builders/arbitraries';
+import { buildDrawing, buildLayer } from '../../test/builders/discs';
+import { buildDot } from '../../test/builders/strokes';
+import { consumeImage } from '../../test/driver/pixels';
+import { listPoints, matchPoint } from '../../test/driver/strokePoints';
 import { renderLayers } from '../rendering/renderLayers';
 import { createLayer } from './disc';
 import {
@@ -19,8 +15,8 @@ import {
   mergeLayers,
   reorderLayer,
   transformLayer,
+  type Drawing,
 } from './layerEdits';
-import type { Drawing } from './layerEdits';
 import { createRotation } from './transform';
 
 const RENDER_SIZE_PX = 120;
@@ -31,10 +27,7 @@ const top = buildLayer([buildDot({ x: 70, y: 0 })]);
 const drawing = buildDrawing(bottom, middle, top);
 
 async function renderBytes({ layers }: Drawing): Promise<Buffer> {
-  const image = await renderLayers(layers, RENDER_SIZE_PX);
-  const { bytes } = readImagePixels(image);
-  image.dispose();
-  return bytes;
+  return consumeImage(await renderLayers(layers, RENDER_SIZE_PX)).bytes;
 }
 
 test('addStrokes makes a hidden layer visible', () => {

@@ -1,10 +1,5 @@
-import {
-  buildDot,
-  buildDrawing,
-  buildLargeStroke,
-  buildLayer,
-  repeatStroke,
-} from '../../test/editing/strokeBuilders';
+import { buildDrawing, buildLayer } from '../../test/builders/discs';
+import { buildDot, buildLargeStroke, repeatStroke } from '../../test/builders/strokes';
 import { createId } from './createId';
 import { createLayer } from './disc';
 import { addLayer, duplicateLayer, mergeLayers } from './layerEdits';

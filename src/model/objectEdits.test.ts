@@ -5,19 +5,19 @@ import {
   createPointArbitrary,
   SEED,
   strokeArbitrary,
-} from '../../test/editing/arbitraries';
-import {
-  buildDot,
-  buildDrawing,
-  buildLayer,
-  buildLine,
-  listPoints,
-  listSegments,
-  matchPoint,
-} from '../../test/editing/strokeBuilders';
+} from '../../test/builders/arbitraries';
+import { buildDrawing, buildLayer } from '../../test/builders/discs';
+import { buildDot, buildLine } from '../../test/builders/strokes';
+import { listPoints, listSegments, matchPoint } from '../../test/driver/strokePoints';
 import { getDistanceToPaint, getStrokeBounds } from './geometry';
-import { applyObjectEdit, deleteSelection, EMPTY_OBJECT_EDIT, findCopyOffset } from './objectEdits';
-import type { ObjectEdit, Selection } from './objectEdits';
+import {
+  applyObjectEdit,
+  deleteSelection,
+  EMPTY_OBJECT_EDIT,
+  findCopyOffset,
+  type ObjectEdit,
+  type Selection,
+} from './objectEdits';
 import type { Stroke } from './records';
 import { applyTransform, getDistance, IDENTITY, ORIGIN, rotatePoint } from './transform';
 

@@ -1,4 +1,4 @@
-import { buildStroke } from '../../test/storage/discBuilders';
+import { buildStroke } from '../../test/builders/strokes';
 import { appendStrokes, countCommonPrefix } from './strokeLists';
 
 const base = [buildStroke(), buildStroke()];

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { SEED, symmetryArbitrary } from '../../test/editing/arbitraries';
+import { SEED, symmetryArbitrary } from '../../test/builders/arbitraries';
 import { createLayer } from './disc';
 import type { LayerSymmetry, Point } from './records';
 import { getCopyCount, getSymmetryTransforms } from './symmetry';

@@ -1,7 +1,7 @@
-import { buildDot, buildLayer } from '../../test/editing/strokeBuilders';
+import { buildLayer } from '../../test/builders/discs';
+import { buildDot } from '../../test/builders/strokes';
 import type { Layer } from './records';
-import { createRadialCopies, MOTIONS } from './strokeCopies';
-import type { Motion } from './strokeCopies';
+import { createRadialCopies, MOTIONS, type Motion } from './strokeCopies';
 import { getStrobeStepCount, getSymmetryOrder } from './symmetryOrder';
 
 const dot = buildDot({ x: 100, y: 0 }, { groupId: 'group' });

@@ -5,8 +5,8 @@ import {
   createPointArbitrary,
   SEED,
   transformArbitrary,
-} from '../../test/editing/arbitraries';
-import { matchPoint } from '../../test/editing/strokeBuilders';
+} from '../../test/builders/arbitraries';
+import { matchPoint } from '../../test/driver/strokePoints';
 import {
   applyTransform,
   composeTransforms,

@@ -1,18 +1,12 @@
+import { buildDrawing, buildLayer } from '../../test/builders/discs';
 import {
-  buildDrawing,
-  buildLayer,
   buildLine,
   buildPolyline,
-} from '../../test/editing/strokeBuilders';
-import {
   buildRandomStroke,
   buildRandomStrokes,
-  countDraws,
-  finishRaster,
-  getMaxVisibleDifference,
-  renderFresh,
-  SIZE_PX,
-} from '../../test/skia/rasterBuilders';
+} from '../../test/builders/strokes';
+import { getMaxVisibleDifference } from '../../test/driver/pixels';
+import { countDraws, finishRaster, renderFresh, SIZE_PX } from '../../test/skia/rasterDriver';
 import { createRandom } from '../model/createRandom';
 import { eraseStrokes } from '../model/eraseStrokes';
 import { transformStroke } from '../model/layerEdits';

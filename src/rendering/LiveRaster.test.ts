@@ -1,12 +1,11 @@
-import type { DiscPixels } from '../../test/driver/pixels';
-import { buildLayer, buildPolyline, listPoints } from '../../test/editing/strokeBuilders';
-import { consumeImage, renderFresh, SIZE_PX } from '../../test/skia/rasterBuilders';
-import { buildStroke } from '../../test/storage/discBuilders';
-import { getColorDistance } from '../../test/video/getColorDistance';
+import { buildLayer } from '../../test/builders/discs';
+import { buildPolyline, buildStroke } from '../../test/builders/strokes';
+import { consumeImage, getColorDistance, type DiscPixels } from '../../test/driver/pixels';
+import { listPoints } from '../../test/driver/strokePoints';
+import { renderFresh, SIZE_PX } from '../../test/skia/rasterDriver';
 import { getBrushPasses } from '../model/brushPasses';
 import { MAX_TAIL_POINT_COUNT } from '../model/outline';
-import { VALUES_PER_POINT } from '../model/records';
-import type { BrushKind, Stroke } from '../model/records';
+import { VALUES_PER_POINT, type BrushKind, type Stroke } from '../model/records';
 import { rotatePoint } from '../model/transform';
 import { LiveRaster } from './LiveRaster';
 import { createDiscSurface } from './surfaces';

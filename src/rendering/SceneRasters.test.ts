@@ -1,13 +1,7 @@
-import { readImagePixels } from '../../test/driver/pixels';
-import { buildDot, buildLayer } from '../../test/editing/strokeBuilders';
-import {
-  buildRandomStroke,
-  buildRandomStrokes,
-  countDraws,
-  getMaxVisibleDifference,
-  renderFresh,
-  SIZE_PX,
-} from '../../test/skia/rasterBuilders';
+import { buildLayer } from '../../test/builders/discs';
+import { buildDot, buildRandomStroke, buildRandomStrokes } from '../../test/builders/strokes';
+import { getMaxVisibleDifference, readImagePixels } from '../../test/driver/pixels';
+import { countDraws, renderFresh, SIZE_PX } from '../../test/skia/rasterDriver';
 import { trackSkiaObjects } from '../../test/skia/trackSkiaObjects';
 import { createRandom } from '../model/createRandom';
 import type { Layer } from '../model/records';

@@ -1,20 +1,10 @@
-import {
-  buildDot,
-  buildLayer,
-  buildLine,
-  buildPolyline,
-  listSegments,
-} from '../../test/editing/strokeBuilders';
-import {
-  consumeImage,
-  getMaxVisibleDifference,
-  renderFresh,
-  SIZE_PX,
-} from '../../test/skia/rasterBuilders';
-import { buildStroke } from '../../test/storage/discBuilders';
+import { buildLayer } from '../../test/builders/discs';
+import { buildDot, buildLine, buildPolyline, buildStroke } from '../../test/builders/strokes';
+import { consumeImage, getMaxVisibleDifference } from '../../test/driver/pixels';
+import { listSegments } from '../../test/driver/strokePoints';
+import { renderFresh, SIZE_PX } from '../../test/skia/rasterDriver';
 import { getBrushPasses } from '../model/brushPasses';
-import { getDistanceToPaint } from '../model/geometry';
-import type { StrokePoint } from '../model/geometry';
+import { getDistanceToPaint, type StrokePoint } from '../model/geometry';
 import type { Stroke } from '../model/records';
 import { IDENTITY, rotatePoint } from '../model/transform';
 import { drawStrokeCopies } from './drawStrokeCopies';

@@ -1,10 +1,7 @@
-import { buildDot, buildLayer } from '../../test/editing/strokeBuilders';
-import {
-  buildRandomStrokes,
-  consumeImage,
-  renderFresh,
-  SIZE_PX,
-} from '../../test/skia/rasterBuilders';
+import { buildLayer } from '../../test/builders/discs';
+import { buildDot, buildRandomStrokes } from '../../test/builders/strokes';
+import { consumeImage } from '../../test/driver/pixels';
+import { renderFresh, SIZE_PX } from '../../test/skia/rasterDriver';
 import { trackSkiaObjects } from '../../test/skia/trackSkiaObjects';
 import { createRandom } from '../model/createRandom';
 import { renderLayers } from './renderLayers';

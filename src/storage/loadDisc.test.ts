@@ -1,9 +1,5 @@
-import {
-  buildDisc,
-  buildGeometry,
-  buildStroke,
-  buildStrokes,
-} from '../../test/storage/discBuilders';
+import { buildDisc } from '../../test/builders/discs';
+import { buildGeometry, buildStroke, buildStrokes } from '../../test/builders/strokes';
 import { createDiscSaver, setUpDatabase } from '../../test/storage/setUpDatabase';
 import { loadDisc } from './loadDisc';
 

@@ -1,15 +1,9 @@
 import * as fc from 'fast-check';
 
-import { discArbitrary, editArbitrary } from '../../test/storage/discArbitraries';
-import {
-  appendStroke,
-  buildDisc,
-  buildGeometry,
-  buildStroke,
-  buildStrokes,
-  updateLayer,
-} from '../../test/storage/discBuilders';
+import { appendStroke, buildDisc, updateLayerAt } from '../../test/builders/discs';
+import { buildGeometry, buildStroke, buildStrokes } from '../../test/builders/strokes';
 import { createDiscSaver, setUpDatabase } from '../../test/storage/setUpDatabase';
+import { discArbitrary, editArbitrary } from '../../test/storage/storedDiscArbitraries';
 import { IDENTITY } from '../model/transform';
 import { listDiscs } from './discLibrary';
 import { loadDisc } from './loadDisc';
@@ -52,7 +46,7 @@ test('a stroke restored in the middle of a layer rewrites no other stroke', asyn
   const { saveDisc } = await setUpDatabase();
   const strokes = buildStrokes(50);
   const disc = buildDisc(strokes);
-  await saveDisc(updateLayer(disc, 0, { strokes: strokes.filter((_, index) => index !== 20) }));
+  await saveDisc(updateLayerAt(disc, 0, { strokes: strokes.filter((_, index) => index !== 20) }));
 
   expect(await saveDisc(disc)).toHaveLength(3);
 });
@@ -63,7 +57,7 @@ test('draw order survives more insertions at one index than a double has bits', 
 
   for (let count = 0; count < 70; count += 1) {
     const [first, ...rest] = disc.layers[0].strokes;
-    disc = updateLayer(disc, 0, { strokes: [first, buildStroke(), ...rest] });
+    disc = updateLayerAt(disc, 0, { strokes: [first, buildStroke(), ...rest] });
     await saveDisc(disc);
   }
 
@@ -114,9 +108,9 @@ test('a geometry is removed with its last stroke', async () => {
   const disc = buildDisc([buildStroke({ geometry })], [buildStroke({ geometry })]);
   await saveDisc(disc);
 
-  await saveDisc(updateLayer(disc, 0, { strokes: [] }));
+  await saveDisc(updateLayerAt(disc, 0, { strokes: [] }));
   expect(countRows('geometries')).toBe(1);
-  await saveDisc(updateLayer(updateLayer(disc, 0, { strokes: [] }), 1, { strokes: [] }));
+  await saveDisc(updateLayerAt(updateLayerAt(disc, 0, { strokes: [] }), 1, { strokes: [] }));
   expect(countRows('geometries')).toBe(0);
 });
 
@@ -126,7 +120,7 @@ test('a geometry that grows under the same id is rewritten', async () => {
   const disc = buildDisc([stroke]);
   await saveDisc(disc);
   const geometry = { ...buildGeometry(9), id: stroke.geometry.id };
-  const grownDisc = updateLayer(disc, 0, { strokes: [{ ...stroke, geometry }] });
+  const grownDisc = updateLayerAt(disc, 0, { strokes: [{ ...stroke, geometry }] });
 
   await saveDisc(grownDisc);
 

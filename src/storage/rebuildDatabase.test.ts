@@ -1,13 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
+import { buildDisc } from '../../test/builders/discs';
+import { buildGeometry, buildStroke, buildStrokes } from '../../test/builders/strokes';
 import { overwriteHeader, overwritePage } from '../../test/storage/damageFile';
-import {
-  buildDisc,
-  buildGeometry,
-  buildStroke,
-  buildStrokes,
-} from '../../test/storage/discBuilders';
 import { setUpDatabase } from '../../test/storage/setUpDatabase';
 import { listDiscs, setDiscDeletionTime } from './discLibrary';
 import { insertDisc } from './planDiscWrite';

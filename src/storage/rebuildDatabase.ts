@@ -8,11 +8,13 @@ import { insertDisc } from './planDiscWrite';
 import { loadPreferences, planPreferencesWrite, type Preferences } from './preferences';
 import { classifyStorageError } from './storageErrors';
 
-interface Salvage {
-  readonly discs: readonly {
-    disc: Disc;
-    summary: Pick<DiscSummary, 'updatedAtMs' | 'deletedAtMs'>;
-  }[];
+interface RecoveredDisc {
+  readonly disc: Disc;
+  readonly summary: Pick<DiscSummary, 'updatedAtMs' | 'deletedAtMs'>;
+}
+
+interface RecoveredData {
+  readonly discs: readonly RecoveredDisc[];
   readonly preferences?: Preferences;
 }
 
@@ -22,11 +24,11 @@ function ignoreDamage(error: unknown): null {
   return null;
 }
 
-async function readSalvage(service: DatabaseService): Promise<Salvage> {
+async function readIntactData(service: DatabaseService): Promise<RecoveredData> {
   const connection = await openDatabase(service).catch(ignoreDamage);
   if (connection === null) return { discs: [] };
   try {
-    const discs = [];
+    const discs: RecoveredDisc[] = [];
     for (const summary of (await listDiscs(connection).catch(ignoreDamage)) ?? []) {
       const loaded = await loadDisc(connection, summary.id).catch(ignoreDamage);
       if (loaded !== null) discs.push({ disc: loaded.disc, summary });
@@ -47,9 +49,9 @@ export async function rebuildDatabase(
   service: DatabaseService,
   openState?: { disc: Disc; preferences: Preferences },
 ): Promise<number> {
-  const salvage = await readSalvage(service);
-  const preferences = openState?.preferences ?? salvage.preferences;
-  const discs = salvage.discs.filter(({ disc }) => disc.id !== openState?.disc.id);
+  const recovered = await readIntactData(service);
+  const preferences = openState?.preferences ?? recovered.preferences;
+  const discs = recovered.discs.filter(({ disc }) => disc.id !== openState?.disc.id);
   if (openState !== undefined) {
     discs.unshift({
       disc: openState.disc,

@@ -7,9 +7,10 @@ import {
   SEED,
   strokeArbitrary,
   transformArbitrary,
-} from '../../test/editing/arbitraries';
+} from '../../test/builders/arbitraries';
+import { buildLayer } from '../../test/builders/discs';
+import { buildDot, buildPolyline } from '../../test/builders/strokes';
 import { createEditorStore } from '../../test/editing/createEditorStore';
-import { buildDot, buildLayer, buildPolyline } from '../../test/editing/strokeBuilders';
 import { createId } from '../model/createId';
 import { createLayer, getActiveLayer } from '../model/disc';
 import { eraseStrokes } from '../model/eraseStrokes';
@@ -22,8 +23,8 @@ import {
   reorderLayer,
   transformLayer,
   updateLayer,
+  type Drawing,
 } from '../model/layerEdits';
-import type { Drawing } from '../model/layerEdits';
 import { applyObjectEdit, deleteSelection, EMPTY_OBJECT_EDIT } from '../model/objectEdits';
 import { MOTIONS } from '../model/strokeCopies';
 import { IDENTITY } from '../model/transform';

@@ -3,9 +3,8 @@ import { DISC_RADIUS_PT, type Point } from '../../src/model/records';
 import { getDistance, ORIGIN } from '../../src/model/transform';
 import { SHORT_STROKE_CENTER, TURNTABLE_HEX } from '../driver/launchApp';
 import { launchWithStroke } from '../driver/launchScenarios';
-import { decodePixels } from '../driver/pixels';
+import { decodePixels, getColorDistance } from '../driver/pixels';
 import { exportVideo } from '../export/exportSheetDriver';
-import { getColorDistance } from '../video/getColorDistance';
 
 /** Gear 3 has the fewest frames. */
 async function openExportSheet() {

@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import type { Disc, Point } from '../../src/model/records';
 import { discOpened } from '../../src/store/documentSlice';
-import { buildDotDisc } from '../export/buildSampleDisc';
+import { buildDotDisc } from '../builders/sampleDiscs';
 import { launchApp, SHORT_STROKE, SHORT_STROKE_CENTER } from './launchApp';
 
 export async function launchWithStroke() {

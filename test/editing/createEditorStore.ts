@@ -2,8 +2,8 @@ import { createDisc } from '../../src/model/disc';
 import type { Layer } from '../../src/model/records';
 import { createStore } from '../../src/store/createStore';
 import { discOpened } from '../../src/store/documentSlice';
+import { buildDrawing } from '../builders/discs';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { buildDrawing } from './strokeBuilders';
 
 const RASTER_SIZE_PX = 16;
 

@@ -2,6 +2,8 @@ import { Skia } from '@shopify/react-native-skia';
 import { act } from '@testing-library/react-native';
 
 import { ORIGIN } from '../../src/model/transform';
+import { buildDisc } from '../builders/discs';
+import { buildDot } from '../builders/strokes';
 import {
   launchApp,
   PAINT_HEX,
@@ -12,9 +14,7 @@ import {
 import { launchWithDisc, launchWithDotLayers, launchWithStroke } from '../driver/launchScenarios';
 import { decodePixels } from '../driver/pixels';
 import { exportAndShare } from '../export/exportSheetDriver';
-import { buildDisc } from '../storage/discBuilders';
 import { countLayerTiles, countUndoSteps, probePaint } from './editingDriver';
-import { buildDot } from './strokeBuilders';
 
 const LEFT = { x: -80, y: 40 };
 const RIGHT = { x: 80, y: 40 };

@@ -4,11 +4,11 @@ import { BackHandler } from 'react-native';
 import { LIMIT_MESSAGES } from '../../src/model/limits';
 import { ORIGIN } from '../../src/model/transform';
 import { SAVE_DELAY_MS } from '../../src/storage/createAutosave';
+import { buildDisc } from '../builders/discs';
+import { buildDot, repeatStroke } from '../builders/strokes';
 import { launchApp, SHORT_STROKE_CENTER } from '../driver/launchApp';
 import { launchWithDisc, launchWithSelection, launchWithStroke } from '../driver/launchScenarios';
-import { buildDisc } from '../storage/discBuilders';
 import { countUndoSteps, probePaint } from './editingDriver';
-import { buildDot, repeatStroke } from './strokeBuilders';
 
 const OPPOSITE_CENTER = { x: -90, y: 40 };
 

@@ -3,11 +3,16 @@ import * as fc from 'fast-check';
 
 import { createDisc } from '../../src/model/disc';
 import { discOpened } from '../../src/store/documentSlice';
+import {
+  angleArbitrary,
+  createPointArbitrary,
+  SEED,
+  symmetryArbitrary,
+} from '../builders/arbitraries';
+import { buildDrawing, buildLayer } from '../builders/discs';
 import { launchApp, SHORT_STROKE, SHORT_STROKE_CENTER } from '../driver/launchApp';
 import { launchWithDotLayers, launchWithStroke } from '../driver/launchScenarios';
-import { angleArbitrary, createPointArbitrary, SEED, symmetryArbitrary } from './arbitraries';
 import { countUndoSteps, probePaint } from './editingDriver';
-import { buildDrawing, buildLayer } from './strokeBuilders';
 
 const MIRRORED_CENTER = { x: -90, y: -40 };
 

@@ -1,7 +1,7 @@
+import { buildDotDisc } from '../builders/sampleDiscs';
 import { launchApp, type App } from '../driver/launchApp';
 import { launchWithDisc } from '../driver/launchScenarios';
 import { decodePixels } from '../driver/pixels';
-import { buildDotDisc } from './buildSampleDisc';
 import { exportAndShare, runExport } from './exportSheetDriver';
 
 const listExportedFiles = (app: App) => app.services.files.listUris('cache', 'exports');

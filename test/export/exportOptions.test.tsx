@@ -1,10 +1,10 @@
+import { updateLayerAt } from '../builders/discs';
+import { buildDotDisc } from '../builders/sampleDiscs';
 import { launchWithDisc } from '../driver/launchScenarios';
-import { updateLayer } from '../storage/discBuilders';
-import { buildDotDisc } from './buildSampleDisc';
 import { exportAndShare } from './exportSheetDriver';
 
 async function openSheetInGear3(radialCount: number) {
-  const app = await launchWithDisc(updateLayer(buildDotDisc(), 0, { radialCount }));
+  const app = await launchWithDisc(updateLayerAt(buildDotDisc(), 0, { radialCount }));
   await app.pressButtons('Play', 'Gear 3', 'Export');
   return app;
 }
@@ -36,7 +36,7 @@ test('an automatic Smooth can be turned off', async () => {
 
 test('a lower gear is advised where Smooth is not enough', async () => {
   const app = await launchWithDisc(
-    updateLayer(buildDotDisc(), 0, { radialCount: 23, central: true }),
+    updateLayerAt(buildDotDisc(), 0, { radialCount: 23, central: true }),
   );
 
   await app.pressButtons('Play', 'Gear 3', 'Export', 'GIF');

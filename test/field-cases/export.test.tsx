@@ -1,7 +1,7 @@
 import { PAINT_COLORS } from '../../src/model/colors';
+import { buildPaintWheelDisc, getPaintWheelPoint } from '../builders/sampleDiscs';
 import { launchWithDisc } from '../driver/launchScenarios';
 import { decodePixels } from '../driver/pixels';
-import { buildPaintWheelDisc, getPaintWheelPoint } from '../export/buildSampleDisc';
 import { exportAndShare } from '../export/exportSheetDriver';
 import { readGifDelays } from '../export/readGifDelays';
 

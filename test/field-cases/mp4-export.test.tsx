@@ -1,12 +1,11 @@
 import { PAINT_COLORS } from '../../src/model/colors';
 import { BUILT_IN_TRACK_DURATION_MS } from '../../src/model/music';
 import { countVideoFrames } from '../../src/services/VideoEncoderService';
+import { getPaintWheelPoint } from '../builders/sampleDiscs';
 import { launchApp } from '../driver/launchApp';
 import { launchWithStroke } from '../driver/launchScenarios';
-import { decodePixels } from '../driver/pixels';
-import { getPaintWheelPoint } from '../export/buildSampleDisc';
+import { decodePixels, getColorDistance } from '../driver/pixels';
 import { exportVideo } from '../export/exportSheetDriver';
-import { getColorDistance } from '../video/getColorDistance';
 
 /** One bar of 4/4 at 120 BPM. */
 const BAR_DURATION_MS = 2000;

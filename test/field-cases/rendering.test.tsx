@@ -4,8 +4,8 @@ import { createGeometry } from '../../src/model/geometry';
 import { addStrokes } from '../../src/model/layerEdits';
 import { StrokePainter } from '../../src/rendering/StrokePainter';
 import { editDrawing } from '../../src/store/editor/editThunks';
+import { buildStroke } from '../builders/strokes';
 import { launchApp } from '../driver/launchApp';
-import { buildStroke } from '../storage/discBuilders';
 
 /** Counts the stroke shapes drawn while one more stroke is painted and committed with Auto on. */
 async function countDrawnShapes(existingStrokeCount: number) {

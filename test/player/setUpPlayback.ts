@@ -6,8 +6,9 @@ import { connectPlayback } from '../../src/store/playback/connectPlayback';
 import { getPlaybackAngleDeg } from '../../src/store/playback/playbackSelectors';
 import { startPlayback } from '../../src/store/playback/playbackThunks';
 import { settingsChanged } from '../../src/store/settingsSlice';
+import { buildDisc } from '../builders/discs';
+import { buildStrokes } from '../builders/strokes';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { buildDisc, buildStrokes } from '../storage/discBuilders';
 
 export const M4A_BYTES = new TextEncoder().encode('\0\0\0\x1CftypM4A \0\0\0\0');
 

@@ -6,8 +6,9 @@ import { setImmediate } from 'node:timers/promises';
 
 import { createAutosave } from '../../src/storage/createAutosave';
 import { loadWorkspace, saveWorkspace } from '../../src/storage/workspace';
+import { appendStroke } from '../builders/discs';
+import { buildGeometry, buildStroke } from '../builders/strokes';
 import { createFakeDatabaseService } from '../fakes/createFakeDatabaseService';
-import { appendStroke, buildGeometry, buildStroke } from './discBuilders';
 
 async function drawUntilKilled(filePath: string, strokeIntervalMs: number) {
   const loaded = await loadWorkspace(createFakeDatabaseService(filePath));

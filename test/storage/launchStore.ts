@@ -4,8 +4,8 @@ import { createStore } from '../../src/store/createStore';
 import { connectStudio } from '../../src/store/editor/connectStudio';
 import { editDrawing } from '../../src/store/editor/editThunks';
 import { connectPersistence } from '../../src/store/persistence/connectPersistence';
+import { buildStroke } from '../builders/strokes';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { buildStroke } from './discBuilders';
 import { createTemporaryDatabase } from './setUpDatabase';
 
 const RASTER_SIZE_PX = 64;

@@ -2,10 +2,11 @@ import { fireEvent } from '@testing-library/react-native';
 
 import { openDatabase } from '../../src/storage/openDatabase';
 import { insertDisc } from '../../src/storage/planDiscWrite';
+import { buildDisc } from '../builders/discs';
+import { buildStrokes } from '../builders/strokes';
 import { launchApp, type App } from '../driver/launchApp';
 import { launchWithStroke } from '../driver/launchScenarios';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { buildDisc, buildStrokes } from './discBuilders';
 
 /** Opens My discs with one stroke on Disc 1. */
 async function launchMyDiscs() {

@@ -1,7 +1,7 @@
 import type { ExportJob } from '../../src/export/ExportJob';
 import { exportMp4, type Mp4Input } from '../../src/export/mp4/exportMp4';
 import { runExportJob } from '../../src/export/runExportJob';
-import { buildDotDisc } from '../export/buildSampleDisc';
+import { buildDotDisc } from '../builders/sampleDiscs';
 import { createFakeServices } from '../fakes/createFakeServices';
 
 /** Frames are small, because their size does not affect the timing that most tests check. */

@@ -1,5 +1,5 @@
+import { buildSampleDisc } from '../../../test/builders/sampleDiscs';
 import { decodePixels } from '../../../test/driver/pixels';
-import { buildSampleDisc } from '../../../test/export/buildSampleDisc';
 import { exportBytes } from '../../../test/export/exportBytes';
 import { readGifDelays } from '../../../test/export/readGifDelays';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';

@@ -1,6 +1,5 @@
-import { decodePixels } from '../../../test/driver/pixels';
+import { decodePixels, getColorDistance } from '../../../test/driver/pixels';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { getColorDistance } from '../../../test/video/getColorDistance';
 import { createMp4Job, runVideoJob } from '../../../test/video/runVideoJob';
 import { countVideoFrames } from '../../services/VideoEncoderService';
 

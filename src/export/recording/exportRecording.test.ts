@@ -1,9 +1,9 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 
-import { decodePixels } from '../../../test/driver/pixels';
-import { buildDotDisc } from '../../../test/export/buildSampleDisc';
-import { buildDisc, buildStrokes, updateLayer } from '../../../test/storage/discBuilders';
-import { getColorDistance } from '../../../test/video/getColorDistance';
+import { buildDisc, updateLayerAt } from '../../../test/builders/discs';
+import { buildDotDisc } from '../../../test/builders/sampleDiscs';
+import { buildStrokes } from '../../../test/builders/strokes';
+import { capturePixels, decodePixels, getColorDistance } from '../../../test/driver/pixels';
 import { runVideoJob } from '../../../test/video/runVideoJob';
 import { RASTER_SIZE_PX, setUpRecording } from '../../../test/video/setUpRecording';
 import { addLayer } from '../../model/layerEdits';
@@ -48,15 +48,17 @@ async function replayLastFrame({ frames }: Recording) {
 
 function readStudioPixels(studio: Studio) {
   const size = RASTER_SIZE_PX;
-  const surface = Skia.Surface.Make(size, size)!;
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color(getCornerHex(studio.getState().disc.turntableColorIndex)));
   const angleDeg = studio.turntable.getAngleDeg();
-  studio.drawDisc(canvas, { variant: 'playback', size, pixelRatio: 1, angleDeg, rimColors: null });
-  const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
-  const pixels = canvas.readPixels(0, 0, { width: size, height: size, ...format })!;
-  surface.dispose();
-  return pixels;
+  return capturePixels(size, (canvas) => {
+    canvas.clear(Skia.Color(getCornerHex(studio.getState().disc.turntableColorIndex)));
+    studio.drawDisc(canvas, {
+      variant: 'playback',
+      size,
+      pixelRatio: 1,
+      angleDeg,
+      rimColors: null,
+    });
+  }).bytes;
 }
 
 test('a recording replays to the same final picture as the Studio', async () => {
@@ -120,7 +122,7 @@ test('layers below the active one are opaque', async () => {
 });
 
 test('a hidden layer appears when a stroke starts on it', async () => {
-  const app = setUpRecording(updateLayer(buildDotDisc(), 0, { isVisible: false }));
+  const app = setUpRecording(updateLayerAt(buildDotDisc(), 0, { isVisible: false }));
   app.startRecording();
   app.dragPointer({ x: -150, y: 0 }, { x: -50, y: 0 });
 

@@ -1,12 +1,8 @@
 import { PDFDocument } from 'pdf-lib';
 
+import { buildDisc, updateLayerAt } from '../../../test/builders/discs';
+import { buildGeometry, buildStroke } from '../../../test/builders/strokes';
 import { exportBytes } from '../../../test/export/exportBytes';
-import {
-  buildDisc,
-  buildGeometry,
-  buildStroke,
-  updateLayer,
-} from '../../../test/storage/discBuilders';
 import { exportPdf, type PdfInput } from './exportPdf';
 
 const DISC = buildDisc([buildStroke({ geometry: buildGeometry(5000) })]);
@@ -36,7 +32,7 @@ test('a title with PDF delimiters, emoji and right-to-left text stays text', asy
 test('Radial copies do not repeat the geometry', async () => {
   const single = await createPdfBytes({});
 
-  const radial = await createPdfBytes({ artwork: updateLayer(DISC, 0, { radialCount: 24 }) });
+  const radial = await createPdfBytes({ artwork: updateLayerAt(DISC, 0, { radialCount: 24 }) });
 
   expect(radial.length).toBeLessThan(single.length * 1.1);
 });

@@ -1,10 +1,6 @@
+import { buildDisc, updateLayerAt } from '../../../test/builders/discs';
+import { buildGeometry, buildStroke } from '../../../test/builders/strokes';
 import { exportBytes } from '../../../test/export/exportBytes';
-import {
-  buildDisc,
-  buildGeometry,
-  buildStroke,
-  updateLayer,
-} from '../../../test/storage/discBuilders';
 import type { Disc } from '../../model/records';
 import { exportSvg } from './exportSvg';
 import { VectorLimitError } from './vectorLimit';
@@ -21,7 +17,7 @@ test('copies in any color share one path', async () => {
   const geometry = buildGeometry();
   const copies = [0, 1, 2].map((colorIndex) => buildStroke({ geometry, colorIndex }));
 
-  const svg = await createSvgText(updateLayer(buildDisc(copies), 0, { radialCount: 12 }));
+  const svg = await createSvgText(updateLayerAt(buildDisc(copies), 0, { radialCount: 12 }));
 
   expect(svg.match(/<path /g)).toHaveLength(1);
   expect(svg.match(/href="#s\d+"/g)).toHaveLength(36);

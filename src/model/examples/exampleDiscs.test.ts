@@ -1,4 +1,4 @@
-import { getDiscContent } from '../../../test/storage/discBuilders';
+import { getDiscContent } from '../../../test/builders/discs';
 import { parseDiscFile } from '../../storage/discFile/parseDiscFile';
 import { serializeDiscFile } from '../../storage/discFile/serializeDiscFile';
 import { EXAMPLE_DISCS } from './exampleDiscs';

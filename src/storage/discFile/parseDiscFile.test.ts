@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { getDiscContent } from '../../../test/builders/discs';
 import { VERSION_1_DISC } from '../../../test/fixtures/version1Content';
-import { discArbitrary } from '../../../test/storage/discArbitraries';
-import { getDiscContent } from '../../../test/storage/discBuilders';
+import { discArbitrary } from '../../../test/storage/storedDiscArbitraries';
 import { planDiscWrite } from '../planDiscWrite';
 import { hasQuarantineStatement } from '../statements';
 import { createStoredDisc } from '../StoredDisc';

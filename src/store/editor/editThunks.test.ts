@@ -1,13 +1,8 @@
+import { buildLayer } from '../../../test/builders/discs';
+import { buildDot, buildLargeStroke, repeatStroke } from '../../../test/builders/strokes';
 import { createEditorStore } from '../../../test/editing/createEditorStore';
-import {
-  buildDot,
-  buildLargeStroke,
-  buildLayer,
-  repeatStroke,
-} from '../../../test/editing/strokeBuilders';
 import { createLayer } from '../../model/disc';
-import { addLayer, addStrokes } from '../../model/layerEdits';
-import type { Drawing } from '../../model/layerEdits';
+import { addLayer, addStrokes, type Drawing } from '../../model/layerEdits';
 import { editDrawing } from './editThunks';
 
 const addDot = (drawing: Drawing) =>

@@ -1,11 +1,7 @@
+import { buildLayer } from '../../../test/builders/discs';
+import { buildDot, buildLargeStroke } from '../../../test/builders/strokes';
+import { listPoints, matchPoint } from '../../../test/driver/strokePoints';
 import { createEditorStore, type EditorStore } from '../../../test/editing/createEditorStore';
-import {
-  buildDot,
-  buildLargeStroke,
-  buildLayer,
-  listPoints,
-  matchPoint,
-} from '../../../test/editing/strokeBuilders';
 import { createLayer } from '../../model/disc';
 import { addLayer, addStrokes } from '../../model/layerEdits';
 import { LIMIT_MESSAGES } from '../../model/limits';

@@ -1,5 +1,6 @@
-import { readImagePixels } from '../../../test/driver/pixels';
-import { buildDisc, buildStroke } from '../../../test/storage/discBuilders';
+import { buildDisc } from '../../../test/builders/discs';
+import { buildStroke } from '../../../test/builders/strokes';
+import { consumeImage } from '../../../test/driver/pixels';
 import { launchStore } from '../../../test/storage/launchStore';
 import { EXAMPLE_DISCS } from '../../model/examples/exampleDiscs';
 import { IDENTITY } from '../../model/transform';
@@ -10,10 +11,7 @@ import { renameDisc } from './libraryThunks';
 import { openDisc, openExample } from './switchThunks';
 
 async function renderPixels({ layers }) {
-  const image = await renderLayers(layers, 128);
-  const { bytes } = readImagePixels(image);
-  image.dispose();
-  return bytes;
+  return consumeImage(await renderLayers(layers, 128)).bytes;
 }
 
 test.each(EXAMPLE_DISCS)('$title has identical pixels on another device', async (example) => {

@@ -1,4 +1,5 @@
-import { buildDisc, buildStrokes } from '../../../test/storage/discBuilders';
+import { buildDisc } from '../../../test/builders/discs';
+import { buildStrokes } from '../../../test/builders/strokes';
 import { launchStore } from '../../../test/storage/launchStore';
 import { setUpDatabase } from '../../../test/storage/setUpDatabase';
 import { insertDisc } from '../../storage/planDiscWrite';

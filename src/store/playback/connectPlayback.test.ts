@@ -1,5 +1,6 @@
+import { buildDisc, updateLayerAt } from '../../../test/builders/discs';
+import { buildStrokes } from '../../../test/builders/strokes';
 import { setUpPlayback } from '../../../test/player/setUpPlayback';
-import { buildDisc, buildStrokes, updateLayer } from '../../../test/storage/discBuilders';
 import { discOpened } from '../documentSlice';
 import { appStateChanged } from '../lifecycleSlice';
 import { followsGearToggled } from '../music/musicSlice';
@@ -22,7 +23,9 @@ describe('starting', () => {
 
   test('a disc with only hidden paint does not play', async () => {
     const playback = setUpPlayback();
-    playback.dispatch(discOpened(updateLayer(buildDisc(buildStrokes(1)), 0, { isVisible: false })));
+    playback.dispatch(
+      discOpened(updateLayerAt(buildDisc(buildStrokes(1)), 0, { isVisible: false })),
+    );
 
     await playback.playFor(500);
 
@@ -198,7 +201,7 @@ describe('stopping', () => {
 describe('Strobe', () => {
   function setUpRadialDisc(radialCount: number) {
     const playback = setUpPlayback({ isStrobeOn: true });
-    playback.dispatch(discOpened(updateLayer(buildDisc(buildStrokes(1)), 0, { radialCount })));
+    playback.dispatch(discOpened(updateLayerAt(buildDisc(buildStrokes(1)), 0, { radialCount })));
     return playback;
   }
 

@@ -3,7 +3,7 @@ import { ORIGIN } from '../../src/model/transform';
 import { DARK_THEME, LIGHT_THEME } from '../../src/ui/theme';
 import { launchApp } from '../driver/launchApp';
 import { launchWithStroke } from '../driver/launchScenarios';
-import { relaunchAfterAutosave } from './editingDriver';
+import { relaunchAfterAutosave } from '../editing/editingDriver';
 
 const PAPER_HEX = getTurntableHex(TURNTABLE_COLORS.findIndex(({ name }) => name === 'Paper'));
 

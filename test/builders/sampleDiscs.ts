@@ -2,8 +2,8 @@ import { createGeometry } from '../../src/model/geometry';
 import type { Disc, Geometry } from '../../src/model/records';
 import { StrokeBuilder } from '../../src/model/StrokeBuilder';
 import { createRotation, createTranslation, rotatePoint } from '../../src/model/transform';
-import { buildDot, buildPolyline } from '../editing/strokeBuilders';
-import { buildDisc, buildStroke, updateLayer } from '../storage/discBuilders';
+import { buildDisc, updateLayerAt } from './discs';
+import { buildDot, buildPolyline, buildStroke } from './strokes';
 
 /** A drag from `startRadiusPt` outward on a disc that turns by 140°. */
 function buildSpiral(
@@ -44,9 +44,9 @@ export function buildSampleDisc(): Disc {
     ],
     [buildDot({ x: 0, y: 0, widthPt: 60 }, { colorIndex: 1 })],
   );
-  disc = updateLayer(disc, 0, { radialCount: 3 });
-  disc = updateLayer(disc, 1, { hMirror: true, offsetDeg: 20 });
-  return updateLayer(disc, 3, { isVisible: false });
+  disc = updateLayerAt(disc, 0, { radialCount: 3 });
+  disc = updateLayerAt(disc, 1, { hMirror: true, offsetDeg: 20 });
+  return updateLayerAt(disc, 3, { isVisible: false });
 }
 
 /** The center of the dot that `buildPaintWheelDisc` paints in `colorIndex`. */

@@ -1,11 +1,12 @@
-import type { ExportFormat, ExportJob } from '../src/export/ExportJob';
-import { exportPng } from '../src/export/exportPng';
-import { exportGif } from '../src/export/gif/exportGif';
-import { exportMp4 } from '../src/export/mp4/exportMp4';
-import { launchApp, SHORT_STROKE, SHORT_STROKE_CENTER, type App } from './driver/launchApp';
-import { exportBytes } from './export/exportBytes';
-import { trackSkiaObjects } from './skia/trackSkiaObjects';
-import { buildDisc, buildStroke } from './storage/discBuilders';
+import type { ExportFormat, ExportJob } from '../../src/export/ExportJob';
+import { exportPng } from '../../src/export/exportPng';
+import { exportGif } from '../../src/export/gif/exportGif';
+import { exportMp4 } from '../../src/export/mp4/exportMp4';
+import { buildDisc } from '../builders/discs';
+import { buildStroke } from '../builders/strokes';
+import { launchApp, SHORT_STROKE, SHORT_STROKE_CENTER, type App } from '../driver/launchApp';
+import { exportBytes } from '../export/exportBytes';
+import { trackSkiaObjects } from './trackSkiaObjects';
 
 /** Long enough for the rasters, thumbnails and autosave to finish. */
 const IDLE_DURATION_MS = 1000;

@@ -1,11 +1,17 @@
 import * as fc from 'fast-check';
 
 import { PAINT_COLORS } from '../../src/model/colors';
-import { BRUSH_KINDS } from '../../src/model/records';
-import type { Layer, LayerSymmetry, Point, Stroke, Transform } from '../../src/model/records';
+import {
+  BRUSH_KINDS,
+  type Layer,
+  type LayerSymmetry,
+  type Point,
+  type Stroke,
+  type Transform,
+} from '../../src/model/records';
 import { IDENTITY } from '../../src/model/transform';
-import { buildStroke } from '../storage/discBuilders';
-import { buildLayer, buildPolyline } from './strokeBuilders';
+import { buildLayer } from './discs';
+import { buildPolyline, buildStroke } from './strokes';
 
 export const SEED = 20270110;
 

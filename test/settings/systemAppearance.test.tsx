@@ -1,5 +1,5 @@
-import { DARK_THEME } from '../src/ui/theme';
-import { launchApp } from './driver/launchApp';
+import { DARK_THEME } from '../../src/ui/theme';
+import { launchApp } from '../driver/launchApp';
 
 async function launchInDarkTheme() {
   const app = await launchApp();

@@ -3,7 +3,8 @@ import * as fc from 'fast-check';
 import { createId } from '../../src/model/createId';
 import { createDisc, createLayer } from '../../src/model/disc';
 import { BRUSH_KINDS, type Disc, type Stroke } from '../../src/model/records';
-import { buildStroke, updateLayer } from './discBuilders';
+import { updateLayerAt } from '../builders/discs';
+import { buildStroke } from '../builders/strokes';
 
 // Adding 0 converts -0, which the model never produces.
 const finiteNumber = fc.double({ noNaN: true, noDefaultInfinity: true }).map((value) => value + 0);
@@ -71,7 +72,7 @@ function spliceStrokes(
   const strokes = [...disc.layers[layerIndex]!.strokes];
   const index = strokeSeed % (strokes.length + 1);
   strokes.splice(index, 1, ...replaceStroke(strokes[index]).filter((item) => item !== undefined));
-  return updateLayer(disc, layerIndex, { strokes });
+  return updateLayerAt(disc, layerIndex, { strokes });
 }
 
 const location = fc.tuple(fc.nat(20), fc.nat(20));
@@ -113,7 +114,7 @@ export const editArbitrary: fc.Arbitrary<Edit> = fc.oneof(
     target && { ...target, id: createId() },
   ]),
   createDiscEdit(fc.tuple(location, location), moveStroke),
-  createDiscEdit(layerFields, (disc, fields) => updateLayer(disc, 0, fields)),
+  createDiscEdit(layerFields, (disc, fields) => updateLayerAt(disc, 0, fields)),
   createDiscEdit(layer, (disc, added) => ({ ...disc, layers: [added, ...disc.layers] })),
   createDiscEdit(fc.constant(null), (disc) => ({ ...disc, layers: [...disc.layers].reverse() })),
   createDiscEdit(fc.constant(null), (disc) => ({
