@@ -1,4 +1,5 @@
 import { getPaintHex, HUE_COUNT } from '../../src/model/colors';
+import type { Circle } from '../../src/model/geometry';
 
 export interface IconOptions {
   /** The disc's diameter as a fraction of the image's side. */
@@ -6,12 +7,6 @@ export interface IconOptions {
   readonly background: 'gradient' | 'none';
   /** `silhouette` is the paint alone in white, which the system tints. */
   readonly artwork: 'disc' | 'silhouette' | 'none';
-}
-
-interface Circle {
-  readonly x: number;
-  readonly y: number;
-  readonly radius: number;
 }
 
 // Lengths are in units of the disc's radius.

@@ -1,4 +1,4 @@
-import { SLICE_DURATION_MS, yieldToEventLoop } from '../rendering/timeSlices';
+import { SLICE_DURATION_MS, yieldToEventLoop } from '../model/timeSlices';
 import type { TaskOptions } from './ExportJob';
 
 /** Once the current time slice is used up: reports `fraction`, yields, and rejects if aborted. */

@@ -1,7 +1,6 @@
 import { createId } from './createId';
-import { createGeometry } from './geometry';
-import { VALUES_PER_POINT } from './records';
-import type { Stroke } from './records';
+import { createGeometry, slicePoints } from './geometry';
+import { VALUES_PER_POINT, type Stroke } from './records';
 import { IDENTITY } from './transform';
 
 /** About a minute of continuous drawing. */
@@ -33,12 +32,10 @@ export class StrokeSplitter {
   }
 
   private createPart(values: readonly number[], groupId: string | null): Stroke {
-    const partValues = values.slice(
-      this.lastPartOffset,
-      this.lastPartOffset + MAX_PART_VALUE_COUNT,
+    const endOffset = this.lastPartOffset + MAX_PART_VALUE_COUNT;
+    const geometry = createGeometry(
+      slicePoints(values, this.lastPartOffset + VALUES_PER_POINT, endOffset),
     );
-    partValues[2] = -Math.abs(partValues[2]!);
-    const geometry = createGeometry(partValues);
     return { id: this.lastPartId, geometry, transform: IDENTITY, groupId, ...this.appearance };
   }
 }

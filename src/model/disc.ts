@@ -38,5 +38,9 @@ export function isDiscEmpty(disc: Pick<Disc, 'layers'>): boolean {
 }
 
 export function hasVisiblePaint(disc: Pick<Disc, 'layers'>): boolean {
-  return disc.layers.some((layer) => layer.isVisible && layer.strokes.length > 0);
+  return getPaintedLayers(disc.layers).length > 0;
+}
+
+export function getPaintedLayers(layers: readonly Layer[]): Layer[] {
+  return layers.filter((layer) => layer.isVisible && layer.strokes.length > 0);
 }

@@ -30,6 +30,11 @@ export function updateLayer(
   };
 }
 
+/** A hidden layer shows from the first point that is drawn on it, before the stroke is added. */
+export function showActiveLayer(drawing: Drawing): Drawing {
+  return updateLayer(drawing, drawing.activeLayerId, () => ({ isVisible: true }));
+}
+
 export function addStrokes(drawing: Drawing, layerId: string, strokes: readonly Stroke[]): Drawing {
   return updateLayer(drawing, layerId, (layer) => ({
     isVisible: true,

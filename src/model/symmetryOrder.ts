@@ -1,3 +1,4 @@
+import { getPaintedLayers } from './disc';
 import { getStrokeBounds } from './geometry';
 import { STROBE_STEP_COUNT_RANGE } from './ranges';
 import type { Disc, Geometry, Layer, Stroke } from './records';
@@ -65,8 +66,7 @@ function getLayerOrder(layer: Layer): number {
 
 /** The most repeats per revolution of any visible stroke, from layer symmetry or radial copies. */
 export function getSymmetryOrder(layers: readonly Layer[]): number {
-  const paintedLayers = layers.filter((layer) => layer.isVisible && layer.strokes.length > 0);
-  return Math.max(1, ...paintedLayers.map(getLayerOrder));
+  return Math.max(1, ...getPaintedLayers(layers).map(getLayerOrder));
 }
 
 /** The user's step count, or else the largest one that divides the disc's symmetry. */

@@ -2,10 +2,10 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { getBrushPasses } from '../model/brushPasses';
 import { getContrastingHex, getTurntableHex } from '../model/colors';
+import { getPaintedLayers } from '../model/disc';
 import type { Circle } from '../model/geometry';
 import type { Layer } from '../model/records';
 import { LayerRaster } from './LayerRaster';
-import { getPaintedLayers } from './scene';
 
 const OUTLINE_SPREAD_PT = 5;
 const GAP_SPREAD_PT = 2.4;

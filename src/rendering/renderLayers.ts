@@ -1,11 +1,10 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { getPaintedLayers } from '../model/disc';
 import type { Layer } from '../model/records';
-import { LayerRaster } from './LayerRaster';
-import type { LayerRasterOptions } from './LayerRaster';
-import { getPaintedLayers } from './scene';
+import { SLICE_DURATION_MS, yieldToEventLoop } from '../model/timeSlices';
+import { LayerRaster, type LayerRasterOptions } from './LayerRaster';
 import { createDiscSurface } from './surfaces';
-import { SLICE_DURATION_MS, yieldToEventLoop } from './timeSlices';
 
 export interface RenderOptions extends Pick<LayerRasterOptions, 'getReusableImages'> {
   /** Aborting rejects with an error named `AbortError`. */

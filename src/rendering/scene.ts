@@ -1,5 +1,5 @@
-import { findLayerIndex } from '../model/layerEdits';
-import type { Drawing } from '../model/layerEdits';
+import { getPaintedLayers } from '../model/disc';
+import { findLayerIndex, type Drawing } from '../model/layerEdits';
 import { sumPointCounts } from '../model/limits';
 import type { Layer, Stroke } from '../model/records';
 import { countCommonPrefix } from '../model/strokeLists';
@@ -10,10 +10,6 @@ export interface Scene {
   readonly below: readonly Layer[];
   readonly active: readonly Layer[];
   readonly above: readonly Layer[];
-}
-
-export function getPaintedLayers(layers: readonly Layer[]): Layer[] {
-  return layers.filter((layer) => layer.isVisible && layer.strokes.length > 0);
 }
 
 export function buildScene(drawing: Drawing): Scene {

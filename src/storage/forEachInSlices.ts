@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '../model/timeSlices';
+
 const ITEMS_PER_SLICE = 250;
 
 /** Lets input and rendering run between slices of a long list. A short list uses no timer. */
@@ -7,7 +9,7 @@ export async function forEachInSlices<Item>(
 ): Promise<void> {
   for (let index = 0; index < items.length; index += 1) {
     if (index > 0 && index % ITEMS_PER_SLICE === 0) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
     visitItem(items[index]!);
   }

@@ -1,14 +1,12 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { GestureInput } from '../gestures/gestureTypes';
-import { addStrokes, updateLayer } from '../model/layerEdits';
-import type { Drawing } from '../model/layerEdits';
+import { addStrokes, showActiveLayer, type Drawing } from '../model/layerEdits';
 import type { Disc } from '../model/records';
 import { normalizeAngleDeg } from '../model/transform';
 import type { LivePaint } from '../rendering/LiveRaster';
 import { buildScene } from '../rendering/scene';
-import { drawDisc } from './drawDisc';
-import type { DiscView } from './drawDisc';
+import { drawDisc, type DiscView } from './drawDisc';
 import { Emitter } from './Emitter';
 import type { LiveStroke } from './LiveStroke';
 import { PointerController } from './PointerController';
@@ -159,11 +157,8 @@ export class Studio {
 
   private updateScene(): void {
     const { drawing } = this.state;
-    // Drawing on a hidden layer shows it, so the user sees from the first point what is there.
     const shownDrawing =
-      this.pointers.getLiveStrokes().length > 0
-        ? updateLayer(drawing, drawing.activeLayerId, () => ({ isVisible: true }))
-        : drawing;
+      this.pointers.getLiveStrokes().length > 0 ? showActiveLayer(drawing) : drawing;
     this.rasters.setScene(buildScene(shownDrawing));
   }
 

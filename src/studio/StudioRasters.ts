@@ -2,18 +2,16 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { getActiveLayer } from '../model/disc';
 import type { Circle } from '../model/geometry';
-import { DISC_RADIUS_PT } from '../model/records';
-import type { Layer } from '../model/records';
+import { DISC_RADIUS_PT, type Layer } from '../model/records';
+import { SLICE_DURATION_MS } from '../model/timeSlices';
 import { getDistance, rotatePoint } from '../model/transform';
 import type { Viewport } from '../model/viewport';
 import type { LayerImage } from '../rendering/LayerRaster';
 import { LiveRaster } from '../rendering/LiveRaster';
 import { renderLayers } from '../rendering/renderLayers';
 import type { Scene } from '../rendering/scene';
-import { SceneRasters } from '../rendering/SceneRasters';
-import type { SceneImages } from '../rendering/SceneRasters';
+import { SceneRasters, type SceneImages } from '../rendering/SceneRasters';
 import { SelectionRaster } from '../rendering/SelectionRaster';
-import { SLICE_DURATION_MS } from '../rendering/timeSlices';
 import type { StudioState } from './studioTypes';
 
 /** The zoomed region must be unchanged for this long before it is drawn at full resolution. */

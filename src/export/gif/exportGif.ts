@@ -1,8 +1,13 @@
 import { getPaintHex, getTurntableHex, parseHex, type Rgb } from '../../model/colors';
-import { getPaintedLayers } from '../../rendering/scene';
+import { getPaintedLayers } from '../../model/disc';
 import { createSliceScheduler } from '../createSliceScheduler';
-import { createStageOptions } from '../ExportJob';
-import type { Artwork, ExportContext, ExportJobResult, TaskOptions } from '../ExportJob';
+import {
+  createStageOptions,
+  type Artwork,
+  type ExportContext,
+  type ExportJobResult,
+  type TaskOptions,
+} from '../ExportJob';
 import { createGifSchedule, type ExportMotion, type GifFrame } from '../frameSchedule';
 import { getCornerHex } from '../getCornerHex';
 import { assertAvailableSpace, writeOutputFile } from '../storageSpace';

@@ -1,16 +1,20 @@
 import { Skia } from '@shopify/react-native-skia';
 import type { SkImage, SkSurface } from '@shopify/react-native-skia';
 
-import { updateLayer } from '../../model/layerEdits';
+import { showActiveLayer } from '../../model/layerEdits';
+import { SLICE_DURATION_MS } from '../../model/timeSlices';
 import { drawScene } from '../../rendering/drawScene';
-import { type LivePaint, LiveRaster } from '../../rendering/LiveRaster';
+import { LiveRaster, type LivePaint } from '../../rendering/LiveRaster';
 import { buildScene } from '../../rendering/scene';
 import { SceneRasters } from '../../rendering/SceneRasters';
 import { createDiscSurface } from '../../rendering/surfaces';
-import { SLICE_DURATION_MS } from '../../rendering/timeSlices';
 import { FrameSurface } from '../FrameSurface';
-import { isSamePicture } from './Recording';
-import type { RecordedFrame, RecordedPaint, RecordedPicture } from './Recording';
+import {
+  isSamePicture,
+  type RecordedFrame,
+  type RecordedPaint,
+  type RecordedPicture,
+} from './Recording';
 
 /**
  * Draws the frames of a recording, in order, with the Studio's incremental rasters. A frame costs
@@ -64,11 +68,7 @@ export class ReplayRenderer {
     { disc, livePaints }: RecordedPicture,
     endSlice: () => Promise<void>,
   ): Promise<void> {
-    // As in the Studio, a hidden layer shows from the first point that is drawn on it.
-    const shownDrawing =
-      livePaints.length > 0
-        ? updateLayer(disc, disc.activeLayerId, () => ({ isVisible: true }))
-        : disc;
+    const shownDrawing = livePaints.length > 0 ? showActiveLayer(disc) : disc;
     this.sceneRasters.setScene(buildScene(shownDrawing));
     while (!this.sceneRasters.isCurrent()) {
       this.sceneRasters.advance(performance.now() + SLICE_DURATION_MS);

@@ -1,8 +1,9 @@
 import { getBrushPasses, getPassWidthPt, type BrushPass } from '../../model/brushPasses';
+import { getPaintedLayers } from '../../model/disc';
 import { getUniformWidthPt } from '../../model/outline';
 import type { Layer, Stroke, Transform } from '../../model/records';
 import { getSymmetryTransforms } from '../../model/symmetry';
-import { countStrokes, getPaintedLayers } from '../../rendering/scene';
+import { countStrokes } from '../../rendering/scene';
 import { createSliceScheduler } from '../createSliceScheduler';
 import type { TaskOptions } from '../ExportJob';
 

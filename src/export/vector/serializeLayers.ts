@@ -1,11 +1,16 @@
+import { slicePoints } from '../../model/geometry';
 import { traceCenterline, traceEnvelope, type PathSink } from '../../model/outline';
 import { VALUES_PER_POINT, type Layer } from '../../model/records';
 import { composeTransforms, getMatrix } from '../../model/transform';
 import { concatenateBytes } from '../concatenateBytes';
 import { createSliceScheduler } from '../createSliceScheduler';
 import { createStageOptions, type TaskOptions } from '../ExportJob';
-import { buildVectorScene } from './buildVectorScene';
-import type { VectorPath, VectorScene, VectorSymbol } from './buildVectorScene';
+import {
+  buildVectorScene,
+  type VectorPath,
+  type VectorScene,
+  type VectorSymbol,
+} from './buildVectorScene';
 import { assertWithinVectorLimit } from './vectorLimit';
 import { encodeText, type VectorSyntax } from './VectorSyntax';
 
@@ -55,10 +60,9 @@ async function serializePaths(
   return serializedPaths;
 }
 
-/** A chunk is a subpath that ends on the first point of the next, so their union has no gap. */
+/** A chunk is a subpath that starts on the last point of the previous one, so their union has no gap. */
 function formatPathChunk(path: VectorPath, offset: number, syntax: VectorSyntax): string {
-  const points = path.points.slice(offset, offset + CHUNK_VALUE_COUNT + VALUES_PER_POINT);
-  points[2] = -Math.abs(points[2]!);
+  const points = slicePoints(path.points, offset, offset + CHUNK_VALUE_COUNT);
   const commands: string[] = [];
   const sink: PathSink = {
     moveTo: (x, y) => commands.push(syntax.formatMoveTo(x, y)),

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { isDiscEmpty } from '../../model/disc';
+import { selectDisc } from '../../store/editor/editorSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { startNewDisc } from '../../store/persistence/switchThunks';
 import { Dialog } from '../../ui/Dialog';
@@ -11,7 +12,7 @@ import { useDiscOperation } from './useDiscOperation';
 export function NewDiscDialog({ onClose }: { readonly onClose: () => void }): ReactElement {
   const navigation = useAppNavigation();
   const { runOperation } = useDiscOperation();
-  const disc = useAppSelector((state) => state.document.disc);
+  const disc = useAppSelector(selectDisc);
 
   async function confirmNewDisc(): Promise<void> {
     onClose();

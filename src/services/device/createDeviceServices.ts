@@ -1,7 +1,7 @@
 import { createBurntToastService } from '../burnt/createBurntToastService';
+import { createExpoAudioService } from '../expoAudio/createExpoAudioService';
 import type { Services } from '../Services';
 import { createAppearanceService } from './createAppearanceService';
-import { createAudioService } from './createAudioService';
 import { createDatabaseService } from './createDatabaseService';
 import { createDocumentPickerService } from './createDocumentPickerService';
 import { createExternalDisplayService } from './createExternalDisplayService';
@@ -16,7 +16,7 @@ import { createVideoEncoderService } from './createVideoEncoderService';
 export function createDeviceServices(): Services {
   return {
     appearance: createAppearanceService(),
-    audio: createAudioService(),
+    audio: createExpoAudioService(),
     database: createDatabaseService(),
     documentPicker: createDocumentPickerService(),
     externalDisplay: createExternalDisplayService(),

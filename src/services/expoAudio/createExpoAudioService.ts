@@ -5,6 +5,7 @@ import type { AudioService } from '../AudioService';
 import { createMusicPlayer } from './createMusicPlayer';
 import { loadAudioPlayer } from './loadAudioPlayer';
 
+/** Outside `device` because expo-audio also runs in the preview. */
 export function createExpoAudioService(): AudioService {
   return {
     async resolveFileUri(source) {

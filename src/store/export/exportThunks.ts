@@ -3,13 +3,17 @@ import { hasErrorCode } from '../../export/hasErrorCode';
 import { runExportJob } from '../../export/runExportJob';
 import { isOutOfSpaceError } from '../../export/storageSpace';
 import { VectorLimitError } from '../../export/vector/vectorLimit';
+import { yieldToEventLoop } from '../../model/timeSlices';
 import type { ShareRequest } from '../../services/systemServices';
-import { yieldToEventLoop } from '../../rendering/timeSlices';
 import type { AppThunk } from '../createStore';
 import type { ExportRequest } from './exportRequests';
 import { selectIsExporting } from './exportSelectors';
-import { exportJobChanged, exportSaved } from './exportSlice';
-import type { ExportFailure, ExportJobState } from './exportSlice';
+import {
+  exportJobChanged,
+  exportSaved,
+  type ExportFailure,
+  type ExportJobState,
+} from './exportSlice';
 
 /** Aborting `signal` reports the cancellation at once; the job deletes its files as it unwinds. */
 export function startExport(

@@ -1,4 +1,3 @@
-import { chooseVisiblePaintIndex } from '../../model/colors';
 import { createDisc, isDiscEmpty } from '../../model/disc';
 import { createDefaultTitle, createUniqueTitle } from '../../model/discTitle';
 import type { ExampleDisc } from '../../model/examples/exampleDiscs';
@@ -6,6 +5,7 @@ import { purgeDiscs } from '../../storage/discLibrary';
 import { loadDisc, type LoadedDisc } from '../../storage/loadDisc';
 import { createStoredDisc } from '../../storage/StoredDisc';
 import type { AppThunk } from '../createStore';
+import { ensureVisiblePaint } from '../editor/editThunks';
 import { settingsChanged } from '../settingsSlice';
 import { activateDisc, applyReduceMotion } from './activateDisc';
 import { getWorkspace } from './createPersistence';
@@ -29,9 +29,7 @@ export function switchDisc({ disc, stored }: LoadedDisc): AppThunk<Promise<void>
 
     const workspace = getWorkspace(persistence);
     dispatch(activateDisc(nextDisc, { ...workspace, storedDisc: stored }));
-    const { paintColorIndex } = getState().settings;
-    const visibleIndex = chooseVisiblePaintIndex(paintColorIndex, disc.turntableColorIndex);
-    dispatch(settingsChanged({ paintColorIndex: visibleIndex }));
+    dispatch(ensureVisiblePaint());
 
     if (!(await dispatch(saveNow()))) return;
     if (isDiscEmpty(previousDisc)) await purgeDiscs(workspace.connection, [previousDisc.id]);

@@ -1,2 +1,0 @@
-// The implementation is outside this directory because expo-audio also runs in the preview.
-export { createExpoAudioService as createAudioService } from '../expoAudio/createExpoAudioService';
