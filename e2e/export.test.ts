@@ -1,14 +1,10 @@
 import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
 
-import { PAINT_COLORS } from '../src/model/colors';
-import { DEFAULT_SETTINGS } from '../src/model/settings';
 import type { Point } from './support/createPointerInput';
 import { exportFile } from './support/exportFile';
-import { decodeFrames, findPixels, probeMedia, type RgbaImage } from './support/media';
+import { decodeFrames, findPixels, PAINT_HEX, probeMedia, type RgbaImage } from './support/media';
 import { launchPreview } from './support/openPreview';
-
-const PAINT_HEX = PAINT_COLORS[DEFAULT_SETTINGS.paintColorIndex]!.hex;
 
 async function launchWithStroke(testContext: TestContext) {
   const app = await launchPreview(testContext);
@@ -17,8 +13,8 @@ async function launchWithStroke(testContext: TestContext) {
 }
 
 function readTiming(filePath: string) {
-  const { widthPx, heightPx, frameCount, durationSeconds } = probeMedia(filePath);
-  return { widthPx, heightPx, frameCount, durationSeconds };
+  const { widthPx, heightPx, frameCount, durationS } = probeMedia(filePath);
+  return { widthPx, heightPx, frameCount, durationS };
 }
 
 /** The paint pixels, relative to the center of the image. */
@@ -33,8 +29,8 @@ function getCentroid(points: Point[]) {
   return { radiusPx: Math.hypot(x, y), angleDeg: (Math.atan2(y, x) * 180) / Math.PI };
 }
 
-test('a PNG is one frame of 1440 px', async (t) => {
-  const app = await launchWithStroke(t);
+test('a PNG is one frame of 1440 px', async (testContext) => {
+  const app = await launchWithStroke(testContext);
   await app.pressButton('Export');
 
   const { widthPx, heightPx, frameCount } = probeMedia(await exportFile(app, 'PNG'));
@@ -42,26 +38,26 @@ test('a PNG is one frame of 1440 px', async (t) => {
   assert.deepEqual([widthPx, heightPx, frameCount], [1440, 1440, 1]);
 });
 
-test('a GIF in gear 2 has 30 frames of 480 px in 2 s', async (t) => {
-  const app = await launchWithStroke(t);
+test('a GIF in gear 2 has 30 frames of 480 px in 2 s', async (testContext) => {
+  const app = await launchWithStroke(testContext);
   await app.pressButton('Export');
 
   const timing = readTiming(await exportFile(app, 'GIF'));
 
-  assert.deepEqual(timing, { widthPx: 480, heightPx: 480, frameCount: 30, durationSeconds: 2 });
+  assert.deepEqual(timing, { widthPx: 480, heightPx: 480, frameCount: 30, durationS: 2 });
 });
 
-test('a Smooth GIF has 100 frames in the same 2 s', async (t) => {
-  const app = await launchWithStroke(t);
+test('a Smooth GIF has 100 frames in the same 2 s', async (testContext) => {
+  const app = await launchWithStroke(testContext);
   await app.pressButton('Export');
 
   const timing = readTiming(await exportFile(app, 'GIF', 'Smooth'));
 
-  assert.deepEqual(timing, { widthPx: 480, heightPx: 480, frameCount: 100, durationSeconds: 2 });
+  assert.deepEqual(timing, { widthPx: 480, heightPx: 480, frameCount: 100, durationS: 2 });
 });
 
-test('a GIF turns clockwise by the same step in every frame, also where it loops', async (t) => {
-  const app = await launchWithStroke(t);
+test('a GIF turns clockwise by the same step in every frame, also where it loops', async (testContext) => {
+  const app = await launchWithStroke(testContext);
   await app.pressButton('Export');
 
   const frames = decodeFrames(await exportFile(app, 'GIF'));
@@ -73,8 +69,8 @@ test('a GIF turns clockwise by the same step in every frame, also where it loops
   assert.deepEqual(stepsDeg, Array(30).fill(12));
 });
 
-test('seven touches make a ball that bounces at a fixed angle in a Strobe GIF', async (t) => {
-  const app = await launchPreview(t);
+test('seven touches make a ball that bounces at a fixed angle in a Strobe GIF', async (testContext) => {
+  const app = await launchPreview(testContext);
   const dot = await app.getDiscPoint(0.75);
   await app.tapPoint(dot);
   await app.longPress(dot);

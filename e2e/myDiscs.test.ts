@@ -1,14 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DEFAULT_SETTINGS } from '../src/model/settings';
-import { getPaintHex } from '../src/model/colors';
 import type { PreviewDriver } from './support/createPreviewDriver';
-import { findPixels } from './support/media';
+import { findPixels, PAINT_HEX } from './support/media';
 import { launchPreview } from './support/openPreview';
 import { waitUntil } from './support/waitUntil';
-
-const PAINT_HEX = getPaintHex(DEFAULT_SETTINGS.paintColorIndex);
 
 async function findPaint(app: PreviewDriver) {
   return findPixels(await app.capturePixels(), PAINT_HEX);
@@ -35,8 +31,8 @@ async function waitForPaint(app: PreviewDriver, expectedPixels: unknown) {
   await waitUntil(async () => assert.deepEqual(await findPaint(app), expectedPixels));
 }
 
-test('a disc is kept by New disc, and its shared file imports with the same pixels', async (t) => {
-  const app = await launchPreview(t);
+test('a disc is kept by New disc, and its shared file imports with the same pixels', async (testContext) => {
+  const app = await launchPreview(testContext);
   const linePixels = await drawLine(app);
 
   await startNewDisc(app);
@@ -51,15 +47,15 @@ test('a disc is kept by New disc, and its shared file imports with the same pixe
   const filePath = await app.downloadFile('Share');
   assert.match(filePath, /Disc 1\.spinart$/);
 
-  const otherDevice = await launchPreview(t);
+  const otherDevice = await launchPreview(testContext);
   await otherDevice.pressButton('My discs');
   await otherDevice.pickFile('Import disc', filePath);
   await otherDevice.pressButton('Open Disc 1 (2)');
   await waitForPaint(otherDevice, linePixels);
 });
 
-test('a stroke drawn while storage is full is saved once there is room', async (t) => {
-  const app = await launchPreview(t, { hasControls: true });
+test('a stroke drawn while storage is full is saved once there is room', async (testContext) => {
+  const app = await launchPreview(testContext, { hasControls: true });
   const notice = app.page.getByText(/^Not saved/);
   await app.pressButton('Fill storage');
 

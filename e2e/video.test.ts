@@ -2,15 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { PAINT_COLORS } from '../src/model/colors';
-import { DEFAULT_SETTINGS } from '../src/model/settings';
 import { exportFile } from './support/exportFile';
-import { decodeFrames, findPixels, probeMedia } from './support/media';
+import { decodeFrames, findPixels, PAINT_HEX, probeMedia } from './support/media';
 import { launchPreview } from './support/openPreview';
 
-const PAINT_HEX = PAINT_COLORS[DEFAULT_SETTINGS.paintColorIndex]!.hex;
-
-test('acceptance check 10: an MP4 at 1024 has one revolution and music of equal length', async (t) => {
-  const app = await launchPreview(t);
+test('acceptance check 10: an MP4 at 1024 has one revolution and music of equal length', async (testContext) => {
+  const app = await launchPreview(testContext);
   await app.dragTouch(await app.getDiscPoint(0.3), await app.getDiscPoint(0.7));
   await app.selectTab('Player');
   for (const name of ['Gear 3', 'Lantern', 'Export']) await app.pressButton(name);
@@ -22,8 +19,8 @@ test('acceptance check 10: an MP4 at 1024 has one revolution and music of equal 
   assert.ok(Math.abs(Number(audio?.duration) - 1) < 0.05, `audio duration ${audio?.duration}`);
 });
 
-test('an MP4 is tagged BT.709 and decodes to all twelve paints', async (t) => {
-  const app = await launchPreview(t);
+test('an MP4 is tagged BT.709 and decodes to all twelve paints', async (testContext) => {
+  const app = await launchPreview(testContext);
   // Black on the default turntable would match without being painted.
   await app.selectTab('Settings');
   await app.pressButton('Slate');
@@ -47,8 +44,8 @@ test('an MP4 is tagged BT.709 and decodes to all twelve paints', async (t) => {
   assert.equal(probeMedia(filePath).streams[0]?.color_space, 'bt709');
 });
 
-test('REC makes an MP4 in which the stroke grows from an empty disc', async (t) => {
-  const app = await launchPreview(t);
+test('REC makes an MP4 in which the stroke grows from an empty disc', async (testContext) => {
+  const app = await launchPreview(testContext);
   await app.pressButton('REC');
   await app.dragTouch(await app.getDiscPoint(0.7, 180), await app.getDiscPoint(0.7), 1000);
   await app.pressButton('REC');
@@ -62,8 +59,8 @@ test('REC makes an MP4 in which the stroke grows from an empty disc', async (t) 
   assert.ok(pixelCounts.some((count) => count > finalCount * 0.3 && count < finalCount * 0.7));
 });
 
-test('with a display connected, a tap on REC gives the reason', async (t) => {
-  const app = await launchPreview(t, { hasControls: true });
+test('with a display connected, a tap on REC gives the reason', async (testContext) => {
+  const app = await launchPreview(testContext, { hasControls: true });
   await app.pressButton('Connect display');
 
   await app.getControl('REC').tap({ force: true });

@@ -12,8 +12,6 @@ export interface PenSample extends Point {
   readonly pressure: number;
 }
 
-export type PointerInput = Awaited<ReturnType<typeof createPointerInput>>;
-
 const SAMPLE_INTERVAL_MS = 16;
 const LONG_PRESS_DURATION_MS = 900;
 
@@ -22,7 +20,7 @@ export function interpolatePoint(from: Point, to: Point, progress: number): Poin
 }
 
 /** Calls `step` with the elapsed fraction of `durationMs`, ending with exactly 1. */
-async function animate(durationMs: number, step: (progress: number) => Promise<unknown>) {
+async function runTimedSteps(durationMs: number, step: (progress: number) => Promise<unknown>) {
   const startTimeMs = performance.now();
   let progress = 0;
   while (progress < 1) {
@@ -62,13 +60,13 @@ export async function createPointerInput(page: Page) {
   /** Moves one finger for each point that `getPoints` returns, as `progress` goes from 0 to 1. */
   async function traceTouches(getPoints: (progress: number) => Point[], durationMs = 400) {
     await sendTouches('touchStart', getPoints(0));
-    await animate(durationMs, (progress) => sendTouches('touchMove', getPoints(progress)));
+    await runTimedSteps(durationMs, (progress) => sendTouches('touchMove', getPoints(progress)));
     await sendTouches('touchEnd');
   }
 
   async function tracePen(getSample: (progress: number) => PenSample, durationMs = 400) {
     await sendPen('mousePressed', getSample(0));
-    await animate(durationMs, (progress) => sendPen('mouseMoved', getSample(progress)));
+    await runTimedSteps(durationMs, (progress) => sendPen('mouseMoved', getSample(progress)));
     await sendPen('mouseReleased', getSample(1));
   }
 

@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
+import { getPaintHex } from '../../src/model/colors';
+import { DEFAULT_SETTINGS } from '../../src/model/settings';
 import type { Point } from './createPointerInput';
 
 export interface MediaStream {
@@ -17,7 +19,7 @@ export interface MediaInfo {
   readonly heightPx: number;
   readonly frameCount: number;
   /** NaN for a still image. */
-  readonly durationSeconds: number;
+  readonly durationS: number;
   readonly streams: readonly MediaStream[];
 }
 
@@ -26,6 +28,9 @@ export interface RgbaImage {
   readonly heightPx: number;
   readonly pixels: Uint8Array;
 }
+
+/** The paint of a fresh installation. */
+export const PAINT_HEX = getPaintHex(DEFAULT_SETTINGS.paintColorIndex);
 
 const MAX_OUTPUT_BYTE_COUNT = 2 ** 30;
 
@@ -41,7 +46,7 @@ export function probeMedia(filePath: string): MediaInfo {
     widthPx: Number(video.width),
     heightPx: Number(video.height),
     frameCount: Number(video.nb_read_frames),
-    durationSeconds: Number(format.duration),
+    durationS: Number(format.duration),
     streams,
   };
 }

@@ -18,7 +18,7 @@ export async function assertAvailableSpace(
   );
 }
 
-export function isOutOfSpaceError(error: unknown): boolean {
+export function isDiskFullError(error: unknown): boolean {
   return hasErrorCode(error, 'ENOSPC');
 }
 

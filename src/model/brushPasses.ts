@@ -14,7 +14,7 @@ export interface BrushPass {
 const HALO_PASS_COUNT = 6;
 const HALO_PASS_OPACITY = 0.075;
 const CORE_WIDTH_SCALE = 0.42;
-export const CORE_WHITE_FRACTION = 0.75;
+const CORE_WHITE_FRACTION = 0.75;
 
 function createGlowPasses(hex: string): BrushPass[] {
   const haloPasses = Array.from({ length: HALO_PASS_COUNT }, (_, index) => {

@@ -16,9 +16,9 @@ export function createDefaultTitle(existingTitles: readonly string[]): string {
 
 /** Returns `title`, or "title (2)", "title (3)" and so on if it is in `existingTitles`. */
 export function createUniqueTitle(title: string, existingTitles: readonly string[]): string {
-  const takenTitles = new Set(existingTitles);
+  const usedTitles = new Set(existingTitles);
   let uniqueTitle = title;
-  for (let number = 2; takenTitles.has(uniqueTitle); number += 1) {
+  for (let number = 2; usedTitles.has(uniqueTitle); number += 1) {
     uniqueTitle = `${title} (${number})`;
   }
   return uniqueTitle;

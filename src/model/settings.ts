@@ -9,7 +9,7 @@ export type DrawingTool = (typeof DRAWING_TOOLS)[number];
 export const GEARS = [1, 2, 3] as const;
 export type Gear = (typeof GEARS)[number];
 
-export const DEFAULT_SPIN_SPEED_DEG_PER_S = 90;
+const DEFAULT_SPIN_SPEED_DEG_PER_S = 90;
 
 /** Preferences that belong to the app and outlive a disc. */
 export interface Settings {

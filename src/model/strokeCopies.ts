@@ -44,13 +44,17 @@ export function clampScaleFactor(strokes: readonly Stroke[], factor: number): nu
   );
 }
 
-/** A parabola along the radius, toward whichever side has more room. */
+/** A parabola along the radius, toward whichever side has more clearance. */
 function createBounce(bounds: Circle, phase: number): Transform {
   const radiusPt = getDistance(ORIGIN, bounds);
-  const inwardRoomPt = radiusPt - MIN_BOUNCE_RADIUS_PT;
-  const outwardRoomPt = DISC_RADIUS_PT - radiusPt - bounds.radius;
-  const heightPt = clamp(Math.max(inwardRoomPt, outwardRoomPt), { min: 20, max: MAX_BOUNCE_PT });
-  const offsetPt = (inwardRoomPt > outwardRoomPt ? -heightPt : heightPt) * 4 * phase * (1 - phase);
+  const inwardClearancePt = radiusPt - MIN_BOUNCE_RADIUS_PT;
+  const outwardClearancePt = DISC_RADIUS_PT - radiusPt - bounds.radius;
+  const heightPt = clamp(Math.max(inwardClearancePt, outwardClearancePt), {
+    min: 20,
+    max: MAX_BOUNCE_PT,
+  });
+  const offsetPt =
+    (inwardClearancePt > outwardClearancePt ? -heightPt : heightPt) * 4 * phase * (1 - phase);
   const offset = rotatePoint({ x: offsetPt, y: 0 }, getAngleDeg(ORIGIN, bounds));
   return createTranslation(offset.x, offset.y);
 }

@@ -5,7 +5,7 @@ import { createDisc } from '../model/disc';
 import type { Drawing } from '../model/layerEdits';
 import type { Disc } from '../model/records';
 
-export const MAX_UNDO_STEP_COUNT = 100;
+const MAX_UNDO_STEP_COUNT = 100;
 
 export interface DocumentState {
   readonly disc: Disc;

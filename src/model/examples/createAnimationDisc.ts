@@ -7,11 +7,11 @@ import {
   createRadialPath,
   createTaper,
   getPolarPoint,
-  interpolate,
+  interpolateNumber,
   paintDot,
   paintRing,
   paintStroke,
-} from './exampleTools';
+} from './strokePainting';
 
 const FRAME_COUNT = 12;
 const BIRD_RADIUS_PT = 140;
@@ -31,17 +31,20 @@ function paintBird(phase: number): Stroke[] {
       color,
       getPoint: (progress) =>
         getBodyPoint(
-          interpolate(rootX, tipX, progress ** 2.2),
-          -spanPt * progress * interpolate(lift, tipLift, progress),
+          interpolateNumber(rootX, tipX, progress ** 2.2),
+          -spanPt * progress * interpolateNumber(lift, tipLift, progress),
         ),
-      getWidthPt: (progress) => interpolate(8, 0.8, progress ** 1.6),
+      getWidthPt: (progress) => interpolateNumber(8, 0.8, progress ** 1.6),
     });
   const paintLine = (color: string, start: Point, end: Point, widthPt: number): Stroke =>
     paintStroke({
       color,
       getPoint: (progress) =>
-        getBodyPoint(interpolate(start.x, end.x, progress), interpolate(start.y, end.y, progress)),
-      getWidthPt: (progress) => interpolate(widthPt, 0.7, progress),
+        getBodyPoint(
+          interpolateNumber(start.x, end.x, progress),
+          interpolateNumber(start.y, end.y, progress),
+        ),
+      getWidthPt: (progress) => interpolateNumber(widthPt, 0.7, progress),
     });
   return [
     paintFeather('Turquoise', 8, 3, 23),

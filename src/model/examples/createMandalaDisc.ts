@@ -4,10 +4,10 @@ import {
   createRadialPath,
   createTaper,
   getPolarPoint,
-  interpolate,
+  interpolateNumber,
   paintDot,
   paintStroke,
-} from './exampleTools';
+} from './strokePainting';
 
 function paintSpiralArm(color: string, startDeg: number, widthPt: number): Stroke {
   const getPoint = createRadialPath(44, 164, startDeg);
@@ -25,7 +25,7 @@ function paintHalfPetal(
     color,
     getPoint: (progress) => ({
       x: halfWidthPt * Math.sin(Math.PI * progress ** 0.9) ** 1.25,
-      y: -interpolate(baseRadiusPt, tipRadiusPt, progress),
+      y: -interpolateNumber(baseRadiusPt, tipRadiusPt, progress),
     }),
     getWidthPt: createTaper(lineWidthPt),
   });

@@ -6,7 +6,7 @@ import {
   getPolarPoint,
   paintDot,
   paintStroke,
-} from './exampleTools';
+} from './strokePainting';
 
 /** Outermost first, so that each color runs over the one before it. */
 const POURS = [

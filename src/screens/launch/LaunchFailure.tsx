@@ -5,7 +5,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 
 import { useAppDispatch } from '../../store/hooks';
-import { launchApp, repairDatabase } from '../../store/persistence/launchThunks';
+import { loadStoredState, repairDatabase } from '../../store/persistence/launchThunks';
 import type { StorageFailure } from '../../store/persistence/sessionSlice';
 import { Button } from '../../ui/Button';
 import type { EmptyStateProps } from '../../ui/EmptyState';
@@ -44,7 +44,7 @@ export function LaunchFailure({ failure }: { readonly failure: StorageFailure })
         <Button label="Repair" variant="primary" onPress={() => dispatch(repairDatabase())} />
       )}
       {(failure === 'unknown' || failure === 'diskFull') && (
-        <Button label="Try again" variant="primary" onPress={() => dispatch(launchApp())} />
+        <Button label="Try again" variant="primary" onPress={() => dispatch(loadStoredState())} />
       )}
     </MessageScreen>
   );

@@ -13,13 +13,13 @@ const ALERT_ICONS = {
   // In an alert, the preset `none` falls back to a check mark.
   info: { preset: 'custom', icon: { ios: { name: 'info.circle', color: '#8E8E93' } } },
 } as const;
-const DURATIONS_SECONDS: Record<ToastKind, number> = { success: 2, error: 4, info: 3 };
+const DURATIONS_S: Record<ToastKind, number> = { success: 2, error: 4, info: 3 };
 
 /** Outside `device` because burnt also runs in the preview. */
 export function createBurntToastService(): ToastService {
   return {
     showToast(kind, message) {
-      const duration = DURATIONS_SECONDS[kind];
+      const duration = DURATIONS_S[kind];
       if (Platform.OS === 'ios' && message.length > MAX_IOS_TOAST_LENGTH) {
         alert({ title: '', message, duration, ...ALERT_ICONS[kind] });
       } else {

@@ -6,17 +6,21 @@ const LOAD_TIMEOUT_MS = 10_000;
 
 function waitUntilLoaded(player: AudioPlayer): Promise<void> {
   return new Promise((resolve, reject) => {
-    const settle = (errorMessage: string | null): void => {
+    const settlePromise = (errorMessage: string | null): void => {
       clearTimeout(timeoutId);
       subscription.remove();
       if (errorMessage === null) resolve();
       else reject(new Error(`The audio source failed to load: ${errorMessage}`));
     };
-    const timeoutId = setTimeout(settle, LOAD_TIMEOUT_MS, `timeout after ${LOAD_TIMEOUT_MS} ms`);
+    const timeoutId = setTimeout(
+      settlePromise,
+      LOAD_TIMEOUT_MS,
+      `timeout after ${LOAD_TIMEOUT_MS} ms`,
+    );
     // A decoding error arrives as a status; the constructor does not throw it.
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
-      if (status.error) settle(status.error);
-      else if (status.isLoaded) settle(null);
+      if (status.error) settlePromise(status.error);
+      else if (status.isLoaded) settlePromise(null);
     });
   });
 }

@@ -3,7 +3,7 @@ import { LIMIT_MESSAGES, type LimitName } from '../../model/limits';
 export const DISC_FILE_FORMAT = 'spin-art-disc';
 export const DISC_FILE_VERSION = 1;
 export const DISC_FILE_EXTENSION = 'spinart';
-export const MAX_DISC_FILE_BYTE_COUNT = 50_000_000;
+const MAX_DISC_FILE_BYTE_COUNT = 50_000_000;
 
 export type DiscFileProblem =
   'foreign' | 'truncated' | 'invalid' | 'newer' | 'tooLarge' | LimitName;

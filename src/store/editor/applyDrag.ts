@@ -28,9 +28,9 @@ function dragObject(
   if (tool === 'rotate')
     return { rotationDeg: addSweptAngle(edit.rotationDeg, center, start, end) };
   if (tool === 'resize') {
-    const getReach = (point: Point): number =>
+    const getPivotDistancePt = (point: Point): number =>
       Math.max(MIN_RESIZE_DISTANCE_PT, getDistance(center, point));
-    const factor = (edit.scaleFactor * getReach(end)) / getReach(start);
+    const factor = (edit.scaleFactor * getPivotDistancePt(end)) / getPivotDistancePt(start);
     return { scaleFactor: clampScaleFactor(strokes, factor) };
   }
   // The center stays on the disc, where the object can be found again.

@@ -1,7 +1,7 @@
 import { MIME_TYPES, type ExportedFile } from '../../export/ExportJob';
 import { hasErrorCode } from '../../export/hasErrorCode';
 import { runExportJob } from '../../export/runExportJob';
-import { isOutOfSpaceError } from '../../export/storageSpace';
+import { isDiskFullError } from '../../export/storageSpace';
 import { VectorLimitError } from '../../export/vector/vectorLimit';
 import { yieldToEventLoop } from '../../model/timeSlices';
 import type { ShareRequest } from '../../services/systemServices';
@@ -23,7 +23,7 @@ export function startExport(
   return async (dispatch, getState, { services }) => {
     const reportCancellation = (): void => void dispatch(exportJobChanged({ status: 'cancelled' }));
     // A cancelled job must not overwrite the state of the job that follows it.
-    const report = (jobState: ExportJobState): void => {
+    const reportState = (jobState: ExportJobState): void => {
       if (!signal.aborted) dispatch(exportJobChanged(jobState));
     };
     let reportedPercent = 0;
@@ -31,20 +31,20 @@ export function startExport(
       const percent = Math.floor(fraction * 100);
       if (percent <= reportedPercent || !selectIsExporting(getState())) return;
       reportedPercent = percent;
-      report({ status: 'running', percent });
+      reportState({ status: 'running', percent });
     };
 
     signal.addEventListener('abort', reportCancellation);
-    report({ status: 'running', percent: 0 });
+    reportState({ status: 'running', percent: 0 });
     try {
       // Lets the progress bar appear before the first slice of work.
       await yieldToEventLoop();
       const file = await runExportJob(job, { services, format, title, signal, onProgress });
-      report({ status: 'done', file, isSaved: false });
+      reportState({ status: 'done', file, isSaved: false });
       services.haptics.playHaptic('success');
       services.toasts.showToast('success', 'Export complete');
     } catch (error) {
-      report({ status: 'failed', failure: classifyFailure(error) });
+      reportState({ status: 'failed', failure: classifyFailure(error) });
     } finally {
       signal.removeEventListener('abort', reportCancellation);
     }
@@ -52,7 +52,7 @@ export function startExport(
 }
 
 function classifyFailure(error: unknown): ExportFailure {
-  if (isOutOfSpaceError(error)) return 'outOfSpace';
+  if (isDiskFullError(error)) return 'outOfSpace';
   if (error instanceof VectorLimitError) return 'vectorLimit';
   if (hasErrorCode(error, 'ERR_UNSUPPORTED_SIZE')) return 'videoSize';
   if (hasErrorCode(error, 'ERR_AUDIO')) return 'music';
@@ -73,7 +73,7 @@ export function saveToPhotos({
     } catch (error) {
       toasts.showToast(
         'error',
-        isOutOfSpaceError(error) ? 'Not enough space' : 'Could not save to Photos',
+        isDiskFullError(error) ? 'Not enough space' : 'Could not save to Photos',
       );
       return 'failed';
     }

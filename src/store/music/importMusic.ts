@@ -1,4 +1,4 @@
-import { isOutOfSpaceError } from '../../export/storageSpace';
+import { isDiskFullError } from '../../export/storageSpace';
 import { createTrackTitle } from '../../model/music';
 import type { PickedDocument } from '../../services/systemServices';
 import type { AppThunk } from '../createStore';
@@ -14,7 +14,7 @@ import { MusicFileTooLargeError, storeMusicFile } from './storeMusicFile';
 
 function getErrorKind(error: unknown): MusicError['kind'] {
   if (error instanceof MusicFileTooLargeError) return 'tooLarge';
-  return isOutOfSpaceError(error) ? 'outOfSpace' : 'unreadable';
+  return isDiskFullError(error) ? 'outOfSpace' : 'unreadable';
 }
 
 /** Lets the user pick an audio file, stores it and makes it the chosen track. */

@@ -9,7 +9,7 @@ export interface ResolvedTrack extends CurrentTrack {
   readonly source: AudioSource;
 }
 
-function forgetTrack(trackId: string): AppThunk {
+function unregisterTrack(trackId: string): AppThunk {
   return (dispatch, getState) => {
     if (getState().settings.trackId === trackId) dispatch(settingsChanged({ trackId: null }));
     dispatch(trackRemoved(trackId));
@@ -28,7 +28,7 @@ export function resolveCurrentTrack(): AppThunk<Promise<ResolvedTrack | null>> {
 
     const uri = files.resolveUri('documents', track.location.relativePath);
     if ((await files.getFileSize(uri)) !== null) return { ...track, source: uri };
-    dispatch(forgetTrack(track.id));
+    dispatch(unregisterTrack(track.id));
     dispatch(musicFailed({ kind: 'missing', name: track.title }));
     return null;
   };
@@ -46,7 +46,7 @@ export function chooseTrack(trackId: string | null): AppThunk<Promise<void>> {
 export function removeTrack({ id, relativePath }: ImportedTrack): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services: { files } }) => {
     // This releases the track's player before its file is deleted.
-    dispatch(forgetTrack(id));
+    dispatch(unregisterTrack(id));
     await files.deleteFile(files.resolveUri('documents', relativePath));
   };
 }

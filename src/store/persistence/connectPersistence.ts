@@ -1,5 +1,5 @@
 import type { AppContext, AppStore, RootState } from '../createStore';
-import { launchApp } from './launchThunks';
+import { loadStoredState } from './launchThunks';
 import { saveNow } from './saveThunks';
 
 function hasStoredStateChanged(previous: RootState, next: RootState): boolean {
@@ -31,7 +31,7 @@ export function connectPersistence(
     }
   });
   const unsubscribeFromStudio = studio.snapshotChanges.subscribe(scheduleSave);
-  void store.dispatch(launchApp());
+  void store.dispatch(loadStoredState());
 
   return () => {
     unsubscribeFromStore();

@@ -5,7 +5,7 @@ import { launchStore } from '../../../test/storage/launchStore';
 import { discPropertiesChanged } from '../documentSlice';
 import { appStateChanged } from '../lifecycleSlice';
 import { settingsChanged } from '../settingsSlice';
-import { launchApp, repairDatabase } from './launchThunks';
+import { loadStoredState, repairDatabase } from './launchThunks';
 import { startNewDisc } from './switchThunks';
 
 /** Stores one stroke, then relaunches with a first read of the strokes that fails. */
@@ -46,7 +46,7 @@ test('nothing is written after a failed load', async () => {
 test('a second attempt after a failed load opens the drawing', async () => {
   const { app, stroke } = await launchWithFailingRead();
 
-  await app.dispatch(launchApp());
+  await app.dispatch(loadStoredState());
 
   expect(app.getStrokes()).toEqual([stroke]);
 });

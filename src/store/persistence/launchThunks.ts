@@ -36,7 +36,7 @@ function restoreState(): AppThunk<Promise<void>> {
 }
 
 /** Opens the disc last used. It can be dispatched again after a failure. */
-export function launchApp(): AppThunk<Promise<void>> {
+export function loadStoredState(): AppThunk<Promise<void>> {
   return (dispatch, getState, context) =>
     context.persistence.enqueueOperation(async () => {
       if (getState().session.hasOpenDisc) return;

@@ -1,4 +1,4 @@
-import { isOutOfSpaceError } from '../../export/storageSpace';
+import { isDiskFullError } from '../../export/storageSpace';
 import { createUniqueTitle, normalizeTitle } from '../../model/discTitle';
 import type { Disc } from '../../model/records';
 import type { DatabaseConnection } from '../../services/DatabaseService';
@@ -23,23 +23,23 @@ interface OperationScope extends AppContext {
 export function reportFailure(error: unknown, message: string): AppThunk {
   return (dispatch, _getState, { services }) => {
     const failure = classifyStorageError(error);
-    const isDiskFull = failure === 'diskFull' || isOutOfSpaceError(error);
+    const isDiskFull = failure === 'diskFull' || isDiskFullError(error);
     services.toasts.showToast('error', isDiskFull ? 'Not enough space' : message);
     if (failure === 'damagedFile') dispatch(fileDamageDetected());
   };
 }
 
-/** Runs `operate` after all earlier operations, and then refreshes the list of discs. */
+/** Runs `runOperation` after all earlier operations, and then refreshes the list of discs. */
 export function runDiscOperation(
   failureMessage: string,
-  operate: (scope: OperationScope) => Promise<unknown>,
+  runOperation: (scope: OperationScope) => Promise<unknown>,
 ): DiscOperation {
   return (dispatch, getState, context) =>
     context.persistence.enqueueOperation(async () => {
       try {
         const { connection } = getWorkspace(context.persistence);
         const getOpenDisc = (): Disc => getState().document.disc;
-        await operate({ ...context, connection, dispatch, getOpenDisc });
+        await runOperation({ ...context, connection, dispatch, getOpenDisc });
         dispatch(discsListed(await listDiscs(connection)));
         return true;
       } catch (error) {

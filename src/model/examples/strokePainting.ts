@@ -9,7 +9,7 @@ import { IDENTITY, rotatePoint } from '../transform';
 const MIN_SAMPLE_COUNT = 14;
 const SAMPLE_SPACING_DEG = 10;
 
-export interface StrokeRecipe {
+export interface StrokeDefinition {
   readonly color: string;
   readonly brush?: BrushKind;
   /** `progress` runs from 0 to 1 along the stroke. */
@@ -21,7 +21,7 @@ export interface StrokeRecipe {
   readonly speedDegPerS?: number;
 }
 
-export function interpolate(start: number, end: number, progress: number): number {
+export function interpolateNumber(start: number, end: number, progress: number): number {
   return start + (end - start) * progress;
 }
 
@@ -35,18 +35,19 @@ export function createRadialPath(
   startRadiusPt: number,
   endRadiusPt: number,
   angleDeg = 0,
-): StrokeRecipe['getPoint'] {
-  return (progress) => getPolarPoint(interpolate(startRadiusPt, endRadiusPt, progress), angleDeg);
+): StrokeDefinition['getPoint'] {
+  return (progress) =>
+    getPolarPoint(interpolateNumber(startRadiusPt, endRadiusPt, progress), angleDeg);
 }
 
 /** Pressure that rises to `maxWidthPt` in the middle and falls to a point at both ends. */
-export function createTaper(maxWidthPt: number): StrokeRecipe['getWidthPt'] {
-  return (progress) => interpolate(0.6, maxWidthPt, Math.sin(Math.PI * progress));
+export function createTaper(maxWidthPt: number): StrokeDefinition['getWidthPt'] {
+  return (progress) => interpolateNumber(0.6, maxWidthPt, Math.sin(Math.PI * progress));
 }
 
-/** Feeds the recipe to the builder that the Studio uses for pointer samples. */
-export function paintStroke(recipe: StrokeRecipe): Stroke {
-  const { color, brush = 'ink', getPoint, getWidthPt, turnDeg = 0, speedDegPerS = 0 } = recipe;
+/** Feeds the definition to the builder that the Studio uses for pointer samples. */
+export function paintStroke(definition: StrokeDefinition): Stroke {
+  const { color, brush = 'ink', getPoint, getWidthPt, turnDeg = 0, speedDegPerS = 0 } = definition;
   const colorIndex = PAINT_COLORS.findIndex(({ name }) => name === color);
   const getSample = (progress: number): StrokeSample => ({
     ...getPoint(progress),
