@@ -49,7 +49,7 @@ test('the next save moves an invalid row into quarantine with its raw content', 
   await saveRepairs();
 
   const [row] = database.query(`SELECT * FROM quarantinedRows WHERE tableName = 'geometries'`);
-  expect(JSON.parse(row.content).points).toEqual([1, 0, 2, 0, 0, 0]);
+  expect(JSON.parse(String(row.content)).points).toEqual([1, 0, 2, 0, 0, 0]);
 });
 
 test('the points of an invalid stroke are quarantined with it', async () => {
