@@ -1,5 +1,6 @@
 import { getPointCount } from './geometry';
 import type { Geometry, Layer, Stroke } from './records';
+import { MAX_PART_POINT_COUNT } from './StrokeSplitter';
 import { getCopyCount } from './symmetry';
 
 export const DISC_LIMITS = {
@@ -104,14 +105,16 @@ export function getPointCapacity(
   strokeCount: number,
 ): PointCapacity {
   const usage = getUsage(layers);
-  if (usage.strokeCount + strokeCount > DISC_LIMITS.strokeCount) {
-    return { pointCount: 0, limitName: 'strokeCount' };
-  }
-  const storedCapacity = DISC_LIMITS.storedPointCount - usage.storedPointCount;
-  const renderedCapacity = Math.floor(
-    (DISC_LIMITS.renderedPointCount - usage.renderedPointCount) / getCopyCount(layer),
-  );
-  return storedCapacity < renderedCapacity
-    ? { pointCount: storedCapacity, limitName: 'storedPointCount' }
-    : { pointCount: renderedCapacity, limitName: 'renderedPointCount' };
+  // A long stroke is stored in parts, each of which is an object.
+  const partCount = DISC_LIMITS.strokeCount - usage.strokeCount - (strokeCount - 1);
+  const renderedRoom = DISC_LIMITS.renderedPointCount - usage.renderedPointCount;
+  const capacities: PointCapacity[] = [
+    { limitName: 'strokeCount', pointCount: Math.max(0, partCount) * (MAX_PART_POINT_COUNT - 1) },
+    { limitName: 'renderedPointCount', pointCount: Math.floor(renderedRoom / getCopyCount(layer)) },
+    {
+      limitName: 'storedPointCount',
+      pointCount: DISC_LIMITS.storedPointCount - usage.storedPointCount,
+    },
+  ];
+  return capacities.reduce((least, other) => (other.pointCount < least.pointCount ? other : least));
 }

@@ -1,3 +1,5 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
 import { INITIAL_GESTURE_STATE } from '../gestures/gestureTypes';
 import type { GestureCommand, GestureInput } from '../gestures/gestureTypes';
 import { isRejectedPalm } from '../gestures/isRejectedPalm';
@@ -6,7 +8,7 @@ import { getActiveLayer } from '../model/disc';
 import { findStrokeAt } from '../model/findStrokeAt';
 import type { StrokeHit } from '../model/findStrokeAt';
 import { getPointCapacity } from '../model/limits';
-import type { PointCapacity } from '../model/limits';
+import type { LimitName } from '../model/limits';
 import type { Point } from '../model/records';
 import { rotatePoint } from '../model/transform';
 import { convertToViewPoint, getViewScale } from '../model/viewport';
@@ -29,7 +31,8 @@ export interface PointerHost {
 export class PointerController {
   private gestureState = INITIAL_GESTURE_STATE;
   private readonly strokes = new Map<number, LiveStroke>();
-  private capacity: PointCapacity | null = null;
+  /** Read on every sample, and counting visits every stroke of a large disc. */
+  private readonly getCachedCapacity = lruMemoize(getPointCapacity);
   private paintRadius = 1;
 
   constructor(private readonly host: PointerHost) {}
@@ -108,15 +111,9 @@ export class PointerController {
     const { drawing, settings, viewport } = this.host.getState();
     const layer = getActiveLayer(drawing);
     // The eraser must keep working on a full disc, since it is how the user makes room.
-    this.capacity =
-      settings.tool === 'eraser'
-        ? null
-        : getPointCapacity(drawing.layers, layer, this.strokes.size + 1);
-    if (this.capacity && this.capacity.pointCount <= RESERVED_POINT_COUNT) {
-      this.host.emitEvent({ type: 'limitReached', limitName: this.capacity.limitName });
-      this.capacity = null;
-      return;
-    }
+    const limitName =
+      settings.tool === 'eraser' ? null : this.findReachedLimit(this.strokes.size + 1);
+    if (limitName) return this.host.emitEvent({ type: 'limitReached', limitName });
     const viewPoint = this.getViewPoint(position);
     const stroke = new LiveStroke(viewPoint, layer, settings, this.host.turntable, viewport.zoom);
     this.strokes.set(pointerId, stroke);
@@ -127,21 +124,24 @@ export class PointerController {
     if (!stroke) return;
     this.strokes.delete(pointerId);
     stroke.finish();
-    if (this.capacity) {
-      const pointCount = this.capacity.pointCount - stroke.getPointCount();
-      this.capacity = { ...this.capacity, pointCount };
-    }
     if (stroke.getPointCount() > 0) this.host.onStrokeFinished(stroke);
   }
 
-  private finishStrokesAtLimit(): void {
-    if (!this.capacity || this.strokes.size === 0) return;
-    const { pointCount, limitName } = this.capacity;
+  /** The limit that leaves no room for `strokeCount` strokes in progress to grow, if any. */
+  private findReachedLimit(strokeCount: number): LimitName | null {
+    const { drawing } = this.host.getState();
+    const capacity = this.getCachedCapacity(drawing.layers, getActiveLayer(drawing), strokeCount);
     const livePointCount = this.getLiveStrokes().reduce(
       (sum, live) => sum + live.getPointCount(),
       0,
     );
-    if (livePointCount + RESERVED_POINT_COUNT < pointCount) return;
+    return livePointCount + RESERVED_POINT_COUNT < capacity.pointCount ? null : capacity.limitName;
+  }
+
+  private finishStrokesAtLimit(): void {
+    if (this.getLiveStrokes().every(({ paint }) => paint.isEraser)) return;
+    const limitName = this.findReachedLimit(this.strokes.size);
+    if (!limitName) return;
     for (const pointerId of [...this.strokes.keys()]) this.finishStroke(pointerId);
     this.host.emitEvent({ type: 'limitReached', limitName });
   }

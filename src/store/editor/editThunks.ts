@@ -36,9 +36,16 @@ export function toggleLayerFlag(
   layerId: string,
   flag: 'isVisible' | 'hMirror' | 'vMirror' | 'central',
 ): AppThunk<boolean> {
-  return editDrawing((drawing) =>
-    updateLayer(drawing, layerId, (layer) => ({ [flag]: !layer[flag] })),
-  );
+  const toggleFlag = (drawing: Drawing): Drawing =>
+    updateLayer(drawing, layerId, (layer) => ({ [flag]: !layer[flag] }));
+  return (dispatch, _getState, { studio }) =>
+    dispatch(
+      editDrawing((drawing) => {
+        // The flag also copies the strokes in progress, which are lost if they no longer fit.
+        assertWithinLimits(toggleFlag(studio.getDiscSnapshot()).layers);
+        return toggleFlag(drawing);
+      }),
+    );
 }
 
 /** Switches to another paint if the current one cannot be seen on the open disc. */
