@@ -1,8 +1,8 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
+import { act } from '@testing-library/react-native';
 
 import { renderLayers } from '../../src/rendering/renderLayers';
 import { settingsChanged } from '../../src/store/settingsSlice';
-import { act } from '@testing-library/react-native';
 import { type App, launchApp, TURNTABLE_HEX } from '../driver/launchApp';
 import { capturePixels, getMaxChannelDifference } from '../driver/pixels';
 
@@ -32,7 +32,7 @@ async function launchWithOverlappingBrushes() {
 async function captureExportPixels(app: App) {
   const [image] = await Promise.all([
     renderLayers(app.getDisc().layers, SIZE_PX, {}),
-    app.settle(),
+    app.flushLayout(),
   ]);
   return capturePixels(SIZE_PX, (canvas) => {
     canvas.clipRect(COMPARED_RECT, ClipOp.Intersect, false);

@@ -1,7 +1,8 @@
 import { act, fireEvent } from '@testing-library/react-native';
 
 import { MAX_RECORDING_DURATION_S } from '../../src/export/recording/Recording';
-import { launchWithDisc, pressButtons, runExport } from '../export/exportSheetDriver';
+import { launchWithDisc } from '../driver/launchScenarios';
+import { runExport } from '../export/exportSheetDriver';
 
 test('a double tap that stops REC keeps the recording and starts no other', async () => {
   const app = await launchWithDisc();
@@ -11,14 +12,14 @@ test('a double tap that stops REC keeps the recording and starts no other', asyn
 
   await fireEvent.press(button);
   await act(onPress);
-  await app.settle();
+  await app.flushLayout();
 
   expect(app.store.getState().recording).toEqual({ startMs: null, recording: expect.anything() });
 });
 
 test('a recording that ends behind a finished export gets an export of its own', async () => {
   const app = await launchWithDisc();
-  await pressButtons(app, 'REC', 'Export', 'PNG');
+  await app.pressButtons('REC', 'Export', 'PNG');
   await runExport(app);
   await app.pressButton('Save to Photos');
   await app.advanceTime(MAX_RECORDING_DURATION_S * 1000);
@@ -31,7 +32,7 @@ test('a recording that ends behind a finished export gets an export of its own',
 
 test('REC goes on through New disc and holds the frames of both discs', async () => {
   const app = await launchWithDisc();
-  await pressButtons(app, 'REC', 'My discs', 'New disc', 'Start new disc');
+  await app.pressButtons('REC', 'My discs', 'New disc', 'Start new disc');
 
   await app.pressButton('REC');
 

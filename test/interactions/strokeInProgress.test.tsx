@@ -1,5 +1,6 @@
 import { type App, launchApp, SHORT_STROKE_CENTER } from '../driver/launchApp';
-import { launchWithStroke, probePaint } from '../editing/editingDriver';
+import { launchWithStroke } from '../driver/launchScenarios';
+import { probePaint } from '../editing/editingDriver';
 import { listPoints } from '../editing/strokeBuilders';
 
 const START = { x: -120, y: 40 };
@@ -41,7 +42,7 @@ describe('Undo during a stroke', () => {
 
 test('Redo of a layer deletion during a stroke on that layer keeps the stroke', async () => {
   const app = await launchWithStroke();
-  for (const name of ['Layer 1', 'Delete', 'Delete layer', 'Undo']) await app.pressButton(name);
+  await app.pressButtons('Layer 1', 'Delete', 'Delete layer', 'Undo');
   await startStroke(app);
 
   await app.pressButton('Redo');
@@ -93,7 +94,7 @@ test('a twist does not show a hidden active layer', async () => {
 
   await app.pointerMove({ x: -78, y: -18 }, { id: 0 });
   await app.pointerMove({ x: 78, y: 18 }, { id: 1 });
-  await app.settle();
+  await app.flushLayout();
 
   expect(probePaint(app, { x: 0, y: 0 })).toEqual([false]);
 });
