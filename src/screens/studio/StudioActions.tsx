@@ -7,6 +7,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
 import { editRedone } from '../../store/documentSlice';
+import { selectCanRedo, selectCanUndo } from '../../store/editor/editorSelectors';
 import { undoEdit } from '../../store/editor/panelThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { startPlayback } from '../../store/playback/playbackThunks';
@@ -24,8 +25,8 @@ export function DiscsButton(): ReactElement {
 
 export function HistoryButtons(): ReactElement {
   const dispatch = useAppDispatch();
-  const canUndo = useAppSelector((state) => state.document.undoStack.length > 0);
-  const canRedo = useAppSelector((state) => state.document.redoStack.length > 0);
+  const canUndo = useAppSelector(selectCanUndo);
+  const canRedo = useAppSelector(selectCanRedo);
   return (
     <>
       <IconButton

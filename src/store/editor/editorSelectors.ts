@@ -73,6 +73,20 @@ export const selectPreview = createAppSelector(
   LATEST_ONLY,
 );
 
+function selectHasPendingChanges(state: RootState): boolean {
+  const { drawing, limitName } = selectPreview(state);
+  return limitName !== undefined || drawing.layers !== selectDisc(state).layers;
+}
+
+export function selectCanUndo(state: RootState): boolean {
+  return state.document.undoStack.length > 0 || selectHasPendingChanges(state);
+}
+
+/** Redo would discard the pending changes. */
+export function selectCanRedo(state: RootState): boolean {
+  return state.document.redoStack.length > 0 && !selectHasPendingChanges(state);
+}
+
 export const selectSelectedStrokes = createAppSelector(
   [
     selectActiveLayer,

@@ -101,3 +101,15 @@ test('a dragged object stops at the edge of the disc', () => {
 
   expect(listPoints(store.getLayers()[0]!.strokes[0]!)).toEqual([matchPoint({ x: 180, y: 0 })]);
 });
+
+test('Undo of a preview past a limit takes back only the preview', () => {
+  const store = createEditorStore(createLayer());
+  const stroke = buildLargeStroke(2_000_000);
+  store.dispatch(editDrawing((drawing) => addStrokes(drawing, drawing.activeLayerId, [stroke])));
+  store.dispatch(openRadialPanel());
+
+  store.dispatch(undoEdit());
+
+  expect(store.getLayers()[0]!.strokes).toHaveLength(1);
+  expect(store.getPanel()).toBeNull();
+});

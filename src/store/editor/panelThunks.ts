@@ -142,7 +142,9 @@ export function selectLayer(layerId: string): AppThunk {
 
 /** Takes back the pending changes if there are any, and otherwise the last edit. */
 export function undoEdit(): AppThunk {
-  return (dispatch) => {
+  return (dispatch, getState) => {
+    // Values past a limit cannot become an undo step.
+    if (selectPreview(getState()).limitName) return void dispatch(panelChanged(null));
     dispatch(commitPreview());
     dispatch(editUndone());
   };
