@@ -5,7 +5,8 @@ import { ORIGIN } from '../../src/model/transform';
 import { discPropertiesChanged } from '../../src/store/documentSlice';
 import { toggleLayerFlag } from '../../src/store/editor/editThunks';
 import { settingsChanged } from '../../src/store/settingsSlice';
-import { buildDot, buildLargeStroke, buildLayer, repeatStroke } from '../editing/strokeBuilders';
+import { buildLayer } from '../builders/discs';
+import { buildDot, buildLargeStroke, repeatStroke } from '../builders/strokes';
 import { setUpRecording } from '../video/setUpRecording';
 
 const FILLER_RADIAL_COUNT = 10;

@@ -1,7 +1,7 @@
 import { type App, launchApp, SHORT_STROKE_CENTER } from '../driver/launchApp';
 import { launchWithStroke } from '../driver/launchScenarios';
+import { listPoints } from '../driver/strokePoints';
 import { probePaint } from '../editing/editingDriver';
-import { listPoints } from '../editing/strokeBuilders';
 
 const START = { x: -120, y: 40 };
 const END = { x: -60, y: 40 };
