@@ -1,6 +1,6 @@
 // The child process of processKill.test.ts. It opens the database at argv[2] and draws until it is
 // killed, on a simulated clock, so that nearly all of its real time is spent inside saves.
-import { writeSync } from 'node:fs';
+import { appendFileSync, writeSync } from 'node:fs';
 import { mock } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 
@@ -19,11 +19,16 @@ async function drawUntilKilled(filePath: string, strokeIntervalMs: number) {
   });
   mock.timers.enable({ apis: ['setTimeout'] });
 
+  // A file, because a write to a pipe fails with EAGAIN while the parent is too busy to read it.
+  const logStrokeCount = () =>
+    appendFileSync(`${filePath}.log`, `${disc.layers[0].strokes.length}\n`);
+  logStrokeCount();
+  writeSync(1, 'ready');
   for (;;) {
     const strokeIndex = disc.layers[0].strokes.length;
     disc = appendStroke(disc, buildStroke({ id: `${strokeIndex}`, geometry: buildGeometry(40) }));
     autosave.scheduleSave();
-    writeSync(1, `${strokeIndex + 1}\n`);
+    logStrokeCount();
     mock.timers.tick(strokeIntervalMs);
     await setImmediate();
   }

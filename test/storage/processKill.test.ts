@@ -1,5 +1,6 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
 import { createRandom } from '../../src/model/createRandom';
@@ -12,6 +13,9 @@ const STROKE_INTERVAL_MS = 50;
 const MAX_LOST_STROKE_COUNT = 500 / STROKE_INTERVAL_MS;
 const MAX_KILL_DELAY_MS = 15;
 
+// Starting 200 processes takes over a minute on a busy machine.
+jest.setTimeout(600_000);
+
 function bundleDrawingProcess(outputDirectory: string) {
   const scriptPath = join(outputDirectory, 'drawingProcess.js');
   const entryPoints = [join(__dirname, 'drawingProcess.ts')];
@@ -22,15 +26,13 @@ function bundleDrawingProcess(outputDirectory: string) {
   return scriptPath;
 }
 
-/** Sends SIGKILL `delayMs` after the first stroke, and resolves to the stroke count by then. */
+/** Sends SIGKILL `delayMs` after the drawing starts, and resolves to the stroke count by then. */
 async function drawAndKill(scriptPath: string, filePath: string, delayMs: number) {
   const child = spawn(process.execPath, [scriptPath, filePath, `${STROKE_INTERVAL_MS}`]);
-  let output = '';
-  child.stdout.on('data', (chunk) => (output += chunk));
   child.stdout.once('data', () => setTimeout(() => child.kill('SIGKILL'), delayMs));
   const [, signal] = await once(child, 'close');
   expect(signal).toBe('SIGKILL');
-  return Number(output.trim().split('\n').at(-1));
+  return Number(readFileSync(`${filePath}.log`, 'utf8').trim().split('\n').at(-1));
 }
 
 test('after each of 200 kills the database opens with every stroke older than 500 ms', async () => {
