@@ -3,8 +3,9 @@ import { test, type TestContext } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { interpolatePoint, type Point } from './support/createPointerInput';
+import { exportFile } from './support/exportFile';
 import { decodeImage, findPixels, type RgbaImage } from './support/media';
-import { launchPreview, type Preview, VIEWPORTS } from './support/openPreview';
+import { launchPreview, VIEWPORTS, type Preview } from './support/openPreview';
 import { waitUntil } from './support/waitUntil';
 
 const PAINT_HEXES = { Red: '#FF4D5E', Green: '#2FCB8B', Blue: '#3D8BFF' };
@@ -83,9 +84,7 @@ test('a three-layer mandala is built by touch and exported', async (testContext)
   await app.pressButton('Done');
 
   await app.pressButton('Export');
-  await app.pressButton('PNG');
-  await app.pressButton('Start export');
-  const image = decodeImage(await app.downloadFile('Share'));
+  const image = decodeImage(await exportFile(app, 'PNG'));
 
   const arcCounts = Object.values(PAINT_HEXES).map((hexColor) => countArcs(image, hexColor));
   assert.deepEqual(arcCounts, [6, 4, 12]);

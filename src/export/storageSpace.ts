@@ -1,6 +1,5 @@
 import { createDiskFullError, type FileService } from '../services/FileService';
 import type { ExportContext } from './ExportJob';
-import { hasErrorCode } from './hasErrorCode';
 
 // Left free so that autosave still succeeds after an export.
 const RESERVED_BYTE_COUNT = 5_000_000;
@@ -16,10 +15,6 @@ export async function assertAvailableSpace(
   throw createDiskFullError(
     `requiredByteCount ${requiredByteCount} does not fit in availableByteCount ${availableByteCount}`,
   );
-}
-
-export function isDiskFullError(error: unknown): boolean {
-  return hasErrorCode(error, 'ENOSPC');
 }
 
 export async function writeOutputFile(context: ExportContext, bytes: Uint8Array): Promise<void> {

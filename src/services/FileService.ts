@@ -1,3 +1,5 @@
+import { hasErrorCode } from '../model/hasErrorCode';
+
 export type StorageRoot = 'documents' | 'cache';
 
 /** App-private files, addressed by URI. A write to a full disk rejects with code `ENOSPC`. */
@@ -21,6 +23,10 @@ export interface FileService {
 
 export function createDiskFullError(message: string, cause?: unknown): Error {
   return Object.assign(new Error(message, { cause }), { code: 'ENOSPC' });
+}
+
+export function isDiskFullError(error: unknown): boolean {
+  return hasErrorCode(error, 'ENOSPC');
 }
 
 /** Percent-encodes each segment of `relativePath` for use in a URI. */

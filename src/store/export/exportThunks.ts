@@ -1,9 +1,9 @@
 import { MIME_TYPES, type ExportedFile } from '../../export/ExportJob';
-import { hasErrorCode } from '../../export/hasErrorCode';
 import { runExportJob } from '../../export/runExportJob';
-import { isDiskFullError } from '../../export/storageSpace';
 import { VectorLimitError } from '../../export/vector/vectorLimit';
+import { hasErrorCode } from '../../model/hasErrorCode';
 import { yieldToEventLoop } from '../../model/timeSlices';
+import { isDiskFullError } from '../../services/FileService';
 import type { ShareRequest } from '../../services/systemServices';
 import type { AppThunk } from '../createStore';
 import type { ExportRequest } from './exportRequests';

@@ -1,14 +1,14 @@
-import { isDiskFullError } from '../../export/storageSpace';
 import { createTrackTitle } from '../../model/music';
+import { isDiskFullError } from '../../services/FileService';
 import type { PickedDocument } from '../../services/systemServices';
 import type { AppThunk } from '../createStore';
 import { settingsChanged } from '../settingsSlice';
 import {
   importStatusChanged,
-  type MusicError,
   musicErrorDismissed,
   musicFailed,
   trackImported,
+  type MusicError,
 } from './musicSlice';
 import { MusicFileTooLargeError, storeMusicFile } from './storeMusicFile';
 

@@ -1,7 +1,7 @@
-import { isDiskFullError } from '../../export/storageSpace';
 import { createUniqueTitle, normalizeTitle } from '../../model/discTitle';
 import type { Disc } from '../../model/records';
 import type { DatabaseConnection } from '../../services/DatabaseService';
+import { isDiskFullError } from '../../services/FileService';
 import { listDiscs } from '../../storage/discLibrary';
 import { loadDisc } from '../../storage/loadDisc';
 import { insertDisc } from '../../storage/planDiscWrite';
