@@ -1,6 +1,7 @@
 import { launchStore } from '../../../test/storage/launchStore';
 import { EXAMPLE_DISCS } from '../../model/examples/exampleDiscs';
 import { settingsChanged } from '../settingsSlice';
+import { deleteDisc } from './libraryThunks';
 import { openDisc, openExample, startNewDisc } from './switchThunks';
 
 function getTitles(app) {
@@ -111,4 +112,16 @@ test('opening the animation example turns Strobe on', async () => {
   await app.dispatch(openExample(EXAMPLE_DISCS.find(({ title }) => title === 'Swallows')!));
 
   expect(app.getState().settings.isStrobeOn).toBe(true);
+});
+
+test('a disc that is opened while its deletion is running leaves Recently deleted', async () => {
+  const app = await launchStore();
+  app.addStroke();
+  const { id } = app.getDisc();
+
+  await Promise.all([app.dispatch(deleteDisc(id)), app.dispatch(openDisc(id))]);
+
+  expect(app.getSession().discSummaries).toEqual([
+    expect.objectContaining({ id, deletedAtMs: null }),
+  ]);
 });

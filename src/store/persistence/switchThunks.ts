@@ -1,7 +1,7 @@
 import { createDisc, isDiscEmpty } from '../../model/disc';
 import { createDefaultTitle, createUniqueTitle } from '../../model/discTitle';
 import type { ExampleDisc } from '../../model/examples/exampleDiscs';
-import { purgeDiscs } from '../../storage/discLibrary';
+import { listDiscs, purgeDiscs, setDiscDeletionTime } from '../../storage/discLibrary';
 import { loadDisc, type LoadedDisc } from '../../storage/loadDisc';
 import { createStoredDisc } from '../../storage/StoredDisc';
 import type { AppThunk } from '../createStore';
@@ -50,7 +50,11 @@ export function startNewDisc(): DiscOperation {
 
 export function openDisc(discId: string): DiscOperation {
   return runDiscOperation(OPEN_FAILURE_MESSAGE, async ({ connection, dispatch, getOpenDisc }) => {
-    if (discId !== getOpenDisc().id) await dispatch(switchDisc(await loadDisc(connection, discId)));
+    if (discId === getOpenDisc().id) return;
+    // A tile can be pressed while its deletion is running, and a deleted disc is purged in time.
+    const summary = (await listDiscs(connection)).find(({ id }) => id === discId);
+    if (summary?.deletedAtMs) await setDiscDeletionTime(connection, discId, null);
+    await dispatch(switchDisc(await loadDisc(connection, discId)));
   });
 }
 
