@@ -82,7 +82,7 @@ export async function launchApp(services = createFakeServices()) {
   /** Lays out the discs that have appeared, as the platform would, and lets them draw. */
   async function flushLayout() {
     await advanceTime(0);
-    for (const stage of view.queryAllByTestId('disc-stage')) {
+    for (const stage of view.queryAllByTestId('disc-stage', { includeHiddenElements: true })) {
       await fireEvent(stage, 'layout', { nativeEvent: { layout: stageLayout } });
     }
     await advanceTime(3 * FRAME_MS);

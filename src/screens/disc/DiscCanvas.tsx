@@ -19,7 +19,7 @@ export interface DiscCanvasProps {
   readonly getAngleDeg?: (timestampMs: number) => number;
   /** Keeps frames coming while `getAngleDeg` changes with time. */
   readonly isAnimating?: boolean;
-  /** Set this while the canvas is covered, so that it draws nothing. */
+  /** Set this while the canvas is covered, so that it draws only after a change of size. */
   readonly isPaused?: boolean;
   readonly hasRim?: boolean;
   readonly testID?: string;
@@ -100,10 +100,10 @@ export function DiscCanvas({
   );
 
   useEffect(() => {
-    if (isPaused) return;
     let shownFrame = { angleDeg: NaN, revision: NaN };
     return studio.frames.subscribe((timestampMs) => {
-      if (isAnimating) studio.requestFrame();
+      if (isPaused && !Number.isNaN(shownFrame.revision)) return;
+      if (isAnimating && !isPaused) studio.requestFrame();
       const angleDeg = getFrameAngleDeg(timestampMs);
       const revision = studio.getRevision();
       if (angleDeg === shownFrame.angleDeg && revision === shownFrame.revision) return;
