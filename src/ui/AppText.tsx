@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import type { TextProps } from 'react-native';
@@ -15,7 +16,10 @@ const VARIANT_STYLES = StyleSheet.create({
 });
 
 /** Captions sit in toolbars of a fixed height; the system's large content viewer shows them larger. */
-const MAX_FONT_SCALES = { title: 1.5, heading: 1.6, body: 2, label: 2, footnote: 2, caption: 1.2 };
+const MAX_FONT_SCALES = { title: 1.6, heading: 2, body: 2, label: 2, footnote: 2, caption: 1.2 };
+
+/** Lowers the largest font scale inside a bar or notice that does not scroll. */
+export const MaxFontScale = createContext(Infinity);
 
 export interface AppTextProps extends TextProps {
   readonly variant?: keyof typeof VARIANT_STYLES;
@@ -27,13 +31,18 @@ export function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = Math.min(
+    maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant],
+    use(MaxFontScale),
+  );
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         VARIANT_STYLES[variant],

@@ -39,7 +39,7 @@ export function Button({
       {...props}
       style={[styles.button, fill ? { backgroundColor: colors[fill] } : styles.unfilled, style]}
     >
-      {Icon && <Icon size={18} color={colors[content]} />}
+      {Icon && <Icon size={18} color={colors[content]} style={styles.icon} />}
       <AppText variant="label" color={content} isCentered style={styles.text}>
         {props.label}
       </AppText>
@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   unfilled: { paddingHorizontal: SPACING.sm },
+  icon: { flexShrink: 0 },
   text: { flexShrink: 1 },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
 });

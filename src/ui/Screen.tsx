@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
+import { AppText, MaxFontScale } from './AppText';
 import { createThemedStyles, SPACING } from './theme';
+import { useWindowClass } from './useWindowClass';
 
 /** A screen's background, clear of the status bar and of cutouts at the sides. */
 export function Screen({ children }: { readonly children: ReactNode }): ReactElement {
@@ -25,18 +26,20 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, leading, children }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
+  const { isTablet, isShort } = useWindowClass();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isShort && styles.shortHeader, isTablet && styles.tabletHeader]}>
       {leading}
       <AppText
         variant="title"
         role="heading"
         numberOfLines={1}
+        adjustsFontSizeToFit
         style={[styles.title, !leading && styles.firstTitle]}
       >
         {title}
       </AppText>
-      {children}
+      <MaxFontScale value={1.2}>{children}</MaxFontScale>
     </View>
   );
 }
@@ -50,6 +53,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
   },
+  shortHeader: { minHeight: 48 },
+  tabletHeader: { minHeight: 68, paddingHorizontal: SPACING.lg },
   title: { flex: 1 },
   firstTitle: { marginLeft: SPACING.sm },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
-import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, SPACING } from './theme';
+import { createThemedStyles, MIN_TARGET_SIZE, RADIUS } from './theme';
 import { ToolGroup } from './ToolButton';
 import { Touchable } from './Touchable';
 
@@ -67,9 +67,11 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 3,
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: RADIUS.control,
   },
-  denseSegment: { flexBasis: 'auto' },
-  checkedSegment: { backgroundColor: colors.accentTint },
+  denseSegment: { flexBasis: 'auto', paddingHorizontal: 1 },
+  checkedSegment: { backgroundColor: colors.accentTint, borderColor: colors.accentEdge },
 }));

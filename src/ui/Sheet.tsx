@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
+import { AppText, MaxFontScale } from './AppText';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './Button';
 import { SpringIn } from './SpringIn';
@@ -24,9 +24,11 @@ export interface SheetProps {
 export function Sheet({ title, onClose, preview, footer, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isTablet, isLandscape } = useWindowClass();
+  const { isTablet, isLandscape, isShort } = useWindowClass();
   const isSideBySide = isLandscape && !isTablet;
-  const previewView = preview && <View style={styles.preview}>{preview}</View>;
+  const previewView = preview && (
+    <View style={[styles.preview, isSideBySide && styles.sidePreview]}>{preview}</View>
+  );
   return (
     <View
       style={[
@@ -60,11 +62,21 @@ export function Sheet({ title, onClose, preview, footer, children }: SheetProps)
             </AppText>
             <IconButton label="Close" icon={X} variant="secondary" onPress={onClose} />
           </View>
-          <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
-            {!isSideBySide && previewView}
+          {!isShort && !isSideBySide && previewView}
+          <ScrollView
+            tabIndex={0}
+            style={!isSideBySide && styles.scroll}
+            contentContainerStyle={styles.content}
+          >
+            {/* A small phone needs the preview's space for the content, so there it scrolls away. */}
+            {isShort && !isSideBySide && previewView}
             {children}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={styles.footer}>
+              <MaxFontScale value={1.4}>{footer}</MaxFontScale>
+            </View>
+          )}
         </View>
       </SpringIn>
     </View>
@@ -95,6 +107,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   title: { flex: 1 },
   preview: { alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.sm },
+  sidePreview: { paddingTop: SPACING.xl, paddingRight: SPACING.sm },
   scroll: { flexGrow: 0 },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },

@@ -1,23 +1,23 @@
 import NativeSlider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { NumberRange } from '../model/ranges';
 import { useHaptics } from './haptics';
+import { SliderTrack } from './SliderTrack';
+import type { SliderTrackProps } from './SliderTrack';
 import { MIN_TARGET_SIZE, useTheme } from './theme';
 
-export interface SliderProps {
+export interface SliderProps extends SliderTrackProps {
   /** The accessible name. */
   readonly label: string;
-  readonly range: NumberRange;
-  readonly value: number;
   readonly onChange: (value: number) => void;
 }
 
 /** With more steps than this, a haptic for each would be a buzz. */
 const MAX_HAPTIC_STEP_COUNT = 24;
+const THUMB_SIZE = 24;
 
-export function Slider({ label, range, value, onChange }: SliderProps): ReactElement {
+export function Slider({ label, range, value, isTapered, onChange }: SliderProps): ReactElement {
   const { colors, isDark } = useTheme();
   const haptics = useHaptics();
   const handleValueChange = (rawValue: number): void => {
@@ -29,26 +29,32 @@ export function Slider({ label, range, value, onChange }: SliderProps): ReactEle
     onChange(nextValue);
   };
   return (
-    <NativeSlider
-      aria-label={label}
-      aria-valuemin={range.min}
-      aria-valuemax={range.max}
-      aria-valuenow={Math.round(value)}
-      aria-valuetext={String(Number(value.toFixed(2)))}
-      minimumValue={range.min}
-      maximumValue={range.max}
-      step={range.step}
-      value={value}
-      onValueChange={handleValueChange}
-      tapToSeek
-      minimumTrackTintColor={colors.accent}
-      maximumTrackTintColor={colors.border}
-      thumbTintColor={isDark ? colors.text : colors.accent}
-      style={styles.slider}
-    />
+    <View style={styles.container}>
+      <SliderTrack range={range} value={value} isTapered={isTapered} />
+      <NativeSlider
+        aria-label={label}
+        aria-valuemin={range.min}
+        aria-valuemax={range.max}
+        aria-valuenow={Math.round(value)}
+        aria-valuetext={String(Number(value.toFixed(2)))}
+        minimumValue={range.min}
+        maximumValue={range.max}
+        step={range.step}
+        // The library treats 0 as no value, which can leave the thumb at a negative minimum.
+        value={value || Number.EPSILON}
+        onValueChange={handleValueChange}
+        tapToSeek
+        minimumTrackTintColor="transparent"
+        maximumTrackTintColor="transparent"
+        thumbSize={THUMB_SIZE}
+        thumbTintColor={isDark ? colors.text : colors.accent}
+        style={styles.slider}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  slider: { flexGrow: 1, flexShrink: 1, height: MIN_TARGET_SIZE },
+  container: { flex: 1 },
+  slider: { height: MIN_TARGET_SIZE },
 });

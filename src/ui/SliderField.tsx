@@ -14,6 +14,21 @@ export interface SliderFieldProps extends SliderProps {
   readonly unit?: string;
 }
 
+/** The text before a control. Captions have one width, so that the controls below each other align. */
+export function FieldCaption({ children }: { readonly children: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <AppText
+      variant="footnote"
+      color="textMuted"
+      maxFontSizeMultiplier={1.3}
+      style={styles.caption}
+    >
+      {children}
+    </AppText>
+  );
+}
+
 /** A value that can be dragged or typed. Invalid text gets a message and changes nothing. */
 export function SliderField({ caption, unit, ...sliderProps }: SliderFieldProps): ReactElement {
   const { label, range, value, onChange } = sliderProps;
@@ -23,6 +38,7 @@ export function SliderField({ caption, unit, ...sliderProps }: SliderFieldProps)
   const [draft, setDraft] = useState<{ text: string; value: number; message?: string } | null>(
     null,
   );
+  const [isFocused, setIsFocused] = useState(false);
   const currentDraft = draft?.value === value ? draft : null;
 
   const handleChangeText = (text: string): void => {
@@ -33,22 +49,21 @@ export function SliderField({ caption, unit, ...sliderProps }: SliderFieldProps)
   return (
     <View>
       <View style={styles.row}>
-        {caption && (
-          <AppText
-            variant="footnote"
-            color="textMuted"
-            maxFontSizeMultiplier={1.3}
-            style={styles.caption}
-          >
-            {caption}
-          </AppText>
-        )}
+        {caption && <FieldCaption>{caption}</FieldCaption>}
         <Slider {...sliderProps} />
-        <View style={[styles.field, currentDraft?.message !== undefined && styles.invalidField]}>
+        <View
+          style={[
+            styles.field,
+            isFocused && styles.focusedField,
+            currentDraft?.message !== undefined && styles.invalidField,
+          ]}
+        >
           <TextInput
             aria-label={`${label} value`}
             value={currentDraft?.text ?? String(Number(value.toFixed(range.step < 0.1 ? 2 : 1)))}
             onChangeText={handleChangeText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             // The decimal pad of iOS has no minus sign and no return key.
             keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
             keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -81,10 +96,10 @@ export function SliderField({ caption, unit, ...sliderProps }: SliderFieldProps)
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   caption: { minWidth: 52 },
   field: {
-    width: 80,
+    width: 76,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: 12,
@@ -92,6 +107,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: 'transparent',
     backgroundColor: colors.surfaceRaised,
   },
+  focusedField: { borderColor: colors.accent },
   invalidField: { borderColor: colors.danger },
   input: {
     flex: 1,
@@ -99,6 +115,8 @@ const useStyles = createThemedStyles((colors) => ({
     height: MIN_TARGET_SIZE,
     marginVertical: -1.5,
     padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
     color: colors.text,
     fontSize: 16,
     fontWeight: '700',
@@ -106,6 +124,6 @@ const useStyles = createThemedStyles((colors) => ({
     textAlign: 'right',
   },
   centeredInput: { textAlign: 'center' },
-  unit: { minWidth: 26, paddingLeft: 3 },
+  unit: { minWidth: 24, paddingLeft: 3 },
   message: { textAlign: 'right', paddingTop: SPACING.xs },
 }));

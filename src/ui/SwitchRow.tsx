@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from './AppText';
 import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, SPACING } from './theme';
@@ -23,6 +23,8 @@ export function SwitchRow({
   isDisabled,
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
+  // Reanimated applies Reduce Motion to its animations, but not to CSS transitions.
+  const transitionDuration = useReducedMotion() ? 0 : 140;
   return (
     <Touchable
       role="switch"
@@ -46,7 +48,7 @@ export function SwitchRow({
           style={[
             styles.thumb,
             isOn && styles.onThumb,
-            { transitionProperty: 'transform', transitionDuration: 140 },
+            { transitionProperty: 'transform', transitionDuration },
           ]}
         />
       </View>

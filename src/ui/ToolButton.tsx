@@ -31,6 +31,7 @@ export function ToolFace({ icon: Icon, caption, isActive }: ToolFaceProps): Reac
         variant="caption"
         color={isActive ? 'accent' : 'textMuted'}
         numberOfLines={1}
+        adjustsFontSizeToFit
         style={isActive && styles.activeCaption}
       >
         {caption}
@@ -82,10 +83,12 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: RADIUS.control,
   },
   shortFace: { minHeight: MIN_TARGET_SIZE, gap: 1 },
-  activeFace: { backgroundColor: colors.accentTint },
+  activeFace: { backgroundColor: colors.accentTint, borderColor: colors.accentEdge },
   activeCaption: { fontWeight: '700' },
   group: {
     flexDirection: 'row',
