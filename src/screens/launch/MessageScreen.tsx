@@ -8,7 +8,7 @@ import { Screen } from '../../ui/Screen';
 export function MessageScreen(props: EmptyStateProps): ReactElement {
   return (
     <Screen>
-      <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
         <EmptyState {...props} />
       </ScrollView>
     </Screen>

@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { repairDatabase } from '../../store/persistence/launchThunks';
 import { saveNow } from '../../store/persistence/saveThunks';
 import type { SessionState } from '../../store/persistence/sessionSlice';
-import { AppText } from '../../ui/AppText';
+import { AppText, MaxFontScale } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
 
@@ -34,16 +34,18 @@ export function SaveFailureNotice(): ReactElement | null {
   if (message === null) return null;
   return (
     <View style={styles.notice}>
-      <TriangleAlert size={18} color={colors.danger} />
-      <AppText role="alert" variant="footnote" maxFontSizeMultiplier={1.4} style={styles.message}>
-        {message}
-      </AppText>
-      <Button
-        label={isFileDamaged ? 'Repair' : 'Retry'}
-        variant="danger"
-        onPress={() => (isFileDamaged ? dispatch(repairDatabase()) : dispatch(saveNow()))}
-        style={styles.button}
-      />
+      <MaxFontScale value={1.3}>
+        <TriangleAlert size={18} color={colors.danger} style={styles.icon} />
+        <AppText role="alert" variant="footnote" style={styles.message}>
+          {message}
+        </AppText>
+        <Button
+          label={isFileDamaged ? 'Repair' : 'Retry'}
+          variant="danger"
+          onPress={() => (isFileDamaged ? dispatch(repairDatabase()) : dispatch(saveNow()))}
+          style={styles.button}
+        />
+      </MaxFontScale>
     </View>
   );
 }
@@ -55,11 +57,13 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    marginHorizontal: SPACING.md,
+    marginHorizontal: SPACING.sm,
+    marginTop: SPACING.xs,
     paddingLeft: SPACING.md,
     borderRadius: RADIUS.control,
     backgroundColor: colors.dangerTint,
   },
+  icon: { flexShrink: 0 },
   message: { flexShrink: 1, paddingVertical: SPACING.xs, fontWeight: '500' },
   button: { paddingHorizontal: SPACING.md },
 }));

@@ -8,15 +8,31 @@ import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
 
 const LABEL = 'On TV';
 
-export function DisplayBadge(): ReactElement | null {
+interface DisplayBadgeProps {
+  /** Stacks the icon and the text in the width of one header button. */
+  readonly isCompact?: boolean;
+}
+
+export function DisplayBadge({ isCompact }: DisplayBadgeProps): ReactElement | null {
   const isConnected = useAppSelector((state) => state.display.isConnected);
   const styles = useStyles();
   const { colors } = useTheme();
   if (!isConnected) return null;
   return (
-    <SpringIn accessible role="status" aria-label={LABEL} distance={6} style={styles.badge}>
+    <SpringIn
+      accessible
+      role="status"
+      aria-label={LABEL}
+      distance={6}
+      style={[styles.badge, isCompact && styles.compactBadge]}
+    >
       <Tv size={16} color={colors.accent} />
-      <AppText variant="footnote" color="accent" maxFontSizeMultiplier={1.3} style={styles.label}>
+      <AppText
+        variant={isCompact ? 'caption' : 'footnote'}
+        color="accent"
+        maxFontSizeMultiplier={isCompact ? 1 : 1.3}
+        style={styles.label}
+      >
         {LABEL}
       </AppText>
     </SpringIn>
@@ -33,6 +49,15 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accentTint,
     pointerEvents: 'none',
+  },
+  compactBadge: {
+    width: 40,
+    height: 40,
+    flexDirection: 'column',
+    justifyContent: 'center',
+    gap: 0,
+    paddingHorizontal: 0,
+    borderRadius: RADIUS.control - 2,
   },
   label: { fontWeight: '600' },
 }));

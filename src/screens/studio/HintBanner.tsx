@@ -1,24 +1,30 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { hasVisiblePaint } from '../../model/disc';
 import { selectDisc } from '../../store/editor/editorSelectors';
 import { completeHint, selectCurrentHint } from '../../store/editor/hints';
 import { useAppContext, useAppDispatch, useAppSelector } from '../../store/hooks';
 import { AppText } from '../../ui/AppText';
-import { IconButton } from '../../ui/Button';
 import { SpringIn } from '../../ui/SpringIn';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import { GESTURE_TIPS } from '../gestureTips';
 
-/** On a small screen a tip covers part of the disc, so an ignored one must go away by itself. */
+/** An ignored tip gives way to the next one. */
 const MAX_STROKE_COUNT_PER_TIP = 3;
 
+interface HintBannerProps {
+  /** For a narrow column: puts the close mark above the text. */
+  readonly isStacked?: boolean;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
 /** Teaches the gestures one at a time. Doing the gesture, or dismissing it, shows the next. */
-export function HintBanner(): ReactElement | null {
+export function HintBanner({ isStacked, style }: HintBannerProps): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
@@ -39,23 +45,20 @@ export function HintBanner(): ReactElement | null {
 
   if (hint === null || hint === 'draw') return null;
   return (
-    <SpringIn key={hint} distance={-12} style={styles.banner}>
-      <View style={styles.content}>
-        <Lightbulb size={16} color={colors.accent} />
-        <AppText
-          variant="footnote"
-          aria-live="polite"
-          maxFontSizeMultiplier={1.4}
-          style={styles.text}
-        >
-          {GESTURE_TIPS[hint]}
-        </AppText>
-      </View>
-      <IconButton
+    <SpringIn key={hint} distance={8} style={[styles.banner, isStacked && styles.stacked, style]}>
+      <AppText
+        variant="footnote"
+        aria-live="polite"
+        maxFontSizeMultiplier={1.3}
+        style={styles.text}
+      >
+        {GESTURE_TIPS[hint]}
+      </AppText>
+      <X size={14} color={colors.accent} style={styles.icon} />
+      <Touchable
         label="Dismiss tip"
-        icon={X}
-        variant="quiet"
         onPress={() => dispatch(completeHint(hint))}
+        style={StyleSheet.absoluteFill}
       />
     </SpringIn>
   );
@@ -63,21 +66,17 @@ export function HintBanner(): ReactElement | null {
 
 const useStyles = createThemedStyles((colors) => ({
   banner: {
-    maxWidth: '100%',
+    minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACING.md,
-    borderRadius: RADIUS.panel,
-    backgroundColor: colors.surface,
-    boxShadow: `0 2px 12px ${colors.shadow}`,
-    pointerEvents: 'box-none',
+    gap: 2,
+    paddingVertical: 3,
+    paddingLeft: SPACING.sm,
+    paddingRight: 6,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.accentTint,
   },
-  content: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    pointerEvents: 'none',
-  },
-  text: { flexShrink: 1, fontSize: 12, lineHeight: 16 },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', paddingVertical: 6 },
+  icon: { flexShrink: 0 },
+  text: { flexGrow: 1, flexShrink: 1, fontSize: 12, lineHeight: 14 },
 }));

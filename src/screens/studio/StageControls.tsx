@@ -12,9 +12,11 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { IconButton } from '../../ui/Button';
 
 const FIRST_ZOOM = 2.5;
+/** The corners of a small disc are too small for a button, so the buttons use the space beside it. */
+const MAX_OUTSET = 36;
 
 /** Zoom and the sector steps, in the corners that the disc leaves free. */
-export function StageControls(): ReactElement | null {
+export function StageControls({ discSize }: { readonly discSize: number }): ReactElement | null {
   const dispatch = useAppDispatch();
   const isHidden = useAppSelector(
     ({ editor: { panel } }) => panel !== null && panel.kind !== 'spin',
@@ -28,7 +30,7 @@ export function StageControls(): ReactElement | null {
     dispatch(panelChanged({ kind: 'zoom' }));
   };
   return (
-    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+    <View style={[styles.layer, { height: discSize, maxWidth: discSize + 2 * MAX_OUTSET }]}>
       {hasSteps && (
         <>
           <IconButton
@@ -68,9 +70,9 @@ export function StageControls(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  layer: { pointerEvents: 'box-none' },
-  top: { position: 'absolute', top: -2 },
-  bottom: { position: 'absolute', bottom: -2 },
-  left: { left: -2 },
-  right: { right: -2 },
+  layer: { position: 'absolute', width: '100%', pointerEvents: 'box-none' },
+  top: { position: 'absolute', top: 0 },
+  bottom: { position: 'absolute', bottom: 0 },
+  left: { left: 6 },
+  right: { right: 6 },
 });

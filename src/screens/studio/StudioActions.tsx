@@ -14,6 +14,7 @@ import { startPlayback } from '../../store/playback/playbackThunks';
 import { Button, IconButton } from '../../ui/Button';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { useAppNavigation } from '../navigation';
+import { DisplayBadge } from './DisplayBadge';
 import { RecordButton } from './RecordButton';
 
 export function DiscsButton(): ReactElement {
@@ -45,25 +46,39 @@ export function HistoryButtons(): ReactElement {
   );
 }
 
-export function OutputButtons(): ReactElement {
-  const dispatch = useAppDispatch();
+/**
+ * REC and the Settings shortcut. The tab bar leads to Settings too, so the shortcut gives way on the
+ * narrowest phones, and to the display badge on all phones.
+ */
+export function CaptureButtons(): ReactElement {
   const navigation = useAppNavigation();
   const { isTablet, isNarrow } = useWindowClass();
-  const playDisc = (): void => {
-    navigation.navigate('Tabs', { screen: 'Player' });
-    dispatch(startPlayback());
-  };
+  const isDisplayConnected = useAppSelector((state) => state.display.isConnected);
   return (
     <>
       <RecordButton />
-      {/* The narrowest phones have no room for it, and the tab bar leads there too. */}
-      {!isNarrow && (
+      {!isTablet && <DisplayBadge isCompact />}
+      {(isTablet || !(isNarrow || isDisplayConnected)) && (
         <IconButton
           label="Settings"
           icon={Settings2}
           onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
         />
       )}
+    </>
+  );
+}
+
+export function OutputButtons(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { isTablet } = useWindowClass();
+  const playDisc = (): void => {
+    navigation.navigate('Tabs', { screen: 'Player' });
+    dispatch(startPlayback());
+  };
+  return (
+    <>
       <IconButton
         label="Export"
         icon={Share}

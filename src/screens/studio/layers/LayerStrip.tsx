@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { LogBox, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Animated, { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { shallowEqual } from 'react-redux';
 
@@ -32,6 +32,7 @@ function LayerList({ isVertical }: { readonly isVertical: boolean }): ReactEleme
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const haptics = useHaptics();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const layerIds = useAppSelector(
     (state) => selectDisc(state).layers.map(({ id }) => id),
@@ -45,8 +46,11 @@ function LayerList({ isVertical }: { readonly isVertical: boolean }): ReactEleme
   const activeOffset =
     Math.max(0, activeIndex - 1) * ((isVertical ? LAYER_TILE_HEIGHT : LAYER_TILE_WIDTH) + TILE_GAP);
   const scrollToActiveTile = (): void =>
-    scrollRef.current?.scrollTo(isVertical ? { y: activeOffset } : { x: activeOffset });
-  useEffect(scrollToActiveTile, [scrollRef, isVertical, activeOffset]);
+    scrollRef.current?.scrollTo({
+      [isVertical ? 'y' : 'x']: activeOffset,
+      animated: !isMotionReduced,
+    });
+  useEffect(scrollToActiveTile, [scrollRef, isVertical, activeOffset, isMotionReduced]);
 
   return (
     <Animated.ScrollView
@@ -119,13 +123,24 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: TILE_GAP,
     paddingHorizontal: SPACING.md - 2,
-    paddingBottom: 6,
+    height: LAYER_TILE_HEIGHT,
+    marginBottom: 6,
   },
-  column: { flexShrink: 1, alignItems: 'center', gap: SPACING.sm },
-  horizontalList: { flexGrow: 0, flexShrink: 1, height: LAYER_TILE_HEIGHT },
-  verticalList: { flexGrow: 0, flexShrink: 1, width: LAYER_TILE_WIDTH },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  column: { flexShrink: 1, alignItems: 'center', gap: TILE_GAP },
+  horizontalList: {
+    flexGrow: 0,
+    flexShrink: 1,
+    height: LAYER_TILE_HEIGHT,
+    borderRadius: LAYER_TILE_HEIGHT / 2,
+  },
+  verticalList: {
+    flexGrow: 0,
+    flexShrink: 1,
+    width: LAYER_TILE_WIDTH,
+    borderRadius: LAYER_TILE_HEIGHT / 2,
+  },
+  actions: { flexDirection: 'row', alignItems: 'center' },
   rowActions: { flexGrow: 1, justifyContent: 'space-between' },
   addButton: { borderWidth: 1.2, borderStyle: 'dashed', borderColor: colors.textMuted },
-  mergeButton: { flexGrow: 0, flexBasis: 48 },
+  mergeButton: { flexGrow: 0, flexBasis: 44 },
 }));

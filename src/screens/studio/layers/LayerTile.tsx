@@ -3,7 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { findLayerIndex } from '../../../model/layerEdits';
 import { selectDisc } from '../../../store/editor/editorSelectors';
@@ -14,15 +14,18 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { AppText } from '../../../ui/AppText';
 import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { useWindowClass } from '../../../ui/useWindowClass';
 import { LayersThumbnail } from '../../disc/LayersThumbnail';
 
-export const LAYER_TILE_WIDTH = 96;
-export const LAYER_TILE_HEIGHT = 50;
+export const LAYER_TILE_WIDTH = 2 * MIN_TARGET_SIZE;
+export const LAYER_TILE_HEIGHT = 48;
 
 /** A tap selects the layer, and a tap on the selected layer opens its menu. */
 export function LayerTile({ layerId }: { readonly layerId: string }): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isTablet, isLandscape } = useWindowClass();
+  const isOnCard = isTablet && isLandscape;
   const dispatch = useAppDispatch();
   const index = useAppSelector((state) => findLayerIndex(selectDisc(state), layerId));
   const layer = useAppSelector((state) => selectDisc(state).layers[index]);
@@ -42,7 +45,8 @@ export function LayerTile({ layerId }: { readonly layerId: string }): ReactEleme
     dispatch(toggleLayerFlag(layerId, 'isVisible'));
   };
   return (
-    <View style={[styles.tile, isActive && styles.activeTile]}>
+    <View style={[styles.tile, isOnCard && styles.raisedTile]}>
+      {isActive && <View style={[StyleSheet.absoluteFill, styles.activeRing]} />}
       <Touchable
         role="radio"
         label={`Layer ${index + 1}`}
@@ -52,7 +56,7 @@ export function LayerTile({ layerId }: { readonly layerId: string }): ReactEleme
         onPress={handlePress}
         style={styles.thumbnailButton}
       >
-        <LayersThumbnail layers={layers} size={42} isDimmed={!layer.isVisible} />
+        <LayersThumbnail layers={layers} size={40} isDimmed={!layer.isVisible} />
         {isActive && (
           <View style={styles.menuMark}>
             <Ellipsis size={12} color={colors.onAccent} strokeWidth={3} />
@@ -80,17 +84,16 @@ const useStyles = createThemedStyles((colors) => ({
     height: LAYER_TILE_HEIGHT,
     flexDirection: 'row',
     borderRadius: RADIUS.pill,
-    borderWidth: 2,
-    borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
-  activeTile: { borderColor: colors.accent },
-  thumbnailButton: { flex: 1, justifyContent: 'center', paddingLeft: 2 },
+  raisedTile: { backgroundColor: colors.surfaceRaised },
+  activeRing: { borderRadius: RADIUS.pill, borderWidth: 1.5, borderColor: colors.accent },
+  thumbnailButton: { flex: 1, justifyContent: 'center', paddingLeft: 4 },
   menuMark: {
     position: 'absolute',
-    right: -3,
-    bottom: 1,
-    paddingHorizontal: 3,
+    right: -4,
+    bottom: 4,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accent,
   },

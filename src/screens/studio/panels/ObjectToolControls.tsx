@@ -22,7 +22,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
 import { ColorSwatches } from '../../../ui/ColorSwatches';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { SliderField } from '../../../ui/SliderField';
+import { FieldCaption, SliderField } from '../../../ui/SliderField';
 import { SPACING } from '../../../ui/theme';
 import { useWindowClass } from '../../../ui/useWindowClass';
 import { PanelNote } from './PanelFrame';
@@ -74,7 +74,8 @@ function SelectionButtons({ panel, strokes }: ObjectToolControlsProps): ReactEle
 
 export function ObjectToolControls({ panel, strokes }: ObjectToolControlsProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { isLandscape } = useWindowClass();
+  const { isLandscape, isNarrow } = useWindowClass();
+  const hasMotionCaption = !isLandscape && !isNarrow;
   const { tool, edit } = panel;
   const updateEdit = (changes: Partial<ObjectEdit>): void => {
     dispatch(panelChanged({ ...panel, edit: { ...edit, ...changes } }));
@@ -123,16 +124,21 @@ export function ObjectToolControls({ panel, strokes }: ObjectToolControlsProps):
         <>
           <SliderField
             label="Count"
+            caption="Count"
             range={COPY_COUNT_RANGE}
             value={edit.radialCount}
             onChange={(radialCount) => updateEdit({ radialCount })}
           />
-          <SegmentedControl
-            label="Motion"
-            options={MOTION_OPTIONS}
-            value={edit.motion}
-            onChange={(motion) => updateEdit({ motion })}
-          />
+          <View style={styles.motionRow}>
+            {hasMotionCaption && <FieldCaption>Motion</FieldCaption>}
+            <SegmentedControl
+              label="Motion"
+              options={MOTION_OPTIONS}
+              value={edit.motion}
+              onChange={(motion) => updateEdit({ motion })}
+              style={styles.motionControl}
+            />
+          </View>
         </>
       );
     case 'row':
@@ -169,6 +175,8 @@ export function ObjectToolControls({ panel, strokes }: ObjectToolControlsProps):
 }
 
 const styles = StyleSheet.create({
+  motionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  motionControl: { flex: 1 },
   buttonRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,7 +6,7 @@ import { selectPreview } from '../../../store/editor/editorSelectors';
 import { panelChanged } from '../../../store/editor/editorSlice';
 import { confirmPanel } from '../../../store/editor/panelThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { AppText } from '../../../ui/AppText';
+import { AppText, MaxFontScale } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { SpringIn } from '../../../ui/SpringIn';
 import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../ui/theme';
@@ -16,7 +16,7 @@ export interface PanelFrameProps {
   readonly title: string;
   /** False for a panel whose changes apply at once and are not edits. */
   readonly canCancel?: boolean;
-  /** An icon button before Done. */
+  /** A control before Done. */
   readonly headerAction?: ReactNode;
   /** Tool buttons, which stay in place while `children` change with the tool. */
   readonly tools?: ReactNode;
@@ -32,7 +32,7 @@ export function PanelFrame({
 }: PanelFrameProps): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { isLandscape, isShort } = useWindowClass();
+  const { isLandscape, isShort, isNarrow } = useWindowClass();
   const limitName = useAppSelector((state) => selectPreview(state).limitName);
   const titleText = (
     <AppText
@@ -47,32 +47,41 @@ export function PanelFrame({
   );
   // A side panel is too narrow for a title between its buttons; the active tool names it.
   const hasTitle = !(isLandscape && tools);
+  // Sides of equal width center the title.
+  const hasEqualSides = !isLandscape && !isNarrow;
   return (
     <SpringIn role="group" aria-label={title} style={[styles.panel, isShort && styles.shortPanel]}>
-      <View style={styles.header}>
-        {canCancel && (
-          <Button label="Cancel" variant="quiet" onPress={() => dispatch(panelChanged(null))} />
-        )}
-        {hasTitle ? titleText : <View style={styles.title} />}
-        {headerAction}
-        <Button
-          label="Done"
-          variant="primary"
-          isDisabled={limitName !== undefined}
-          onPress={() => dispatch(confirmPanel())}
-        />
-      </View>
+      <MaxFontScale value={1.15}>
+        <View style={styles.header}>
+          {canCancel && (
+            <View style={[styles.leading, hasEqualSides && styles.headerSide]}>
+              <Button label="Cancel" variant="quiet" onPress={() => dispatch(panelChanged(null))} />
+            </View>
+          )}
+          {hasTitle ? titleText : <View style={styles.title} />}
+          <View style={[styles.trailing, hasEqualSides && styles.headerSide]}>
+            {headerAction}
+            <Button
+              label="Done"
+              variant="primary"
+              isDisabled={limitName !== undefined}
+              onPress={() => dispatch(confirmPanel())}
+            />
+          </View>
+        </View>
+      </MaxFontScale>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.body}
-        contentContainerStyle={styles.bodyContent}
+        contentContainerStyle={[styles.bodyContent, isShort && styles.tightBodyContent]}
       >
         {limitName && (
           <AppText role="alert" variant="footnote" color="danger" isCentered>
             {LIMIT_MESSAGES[limitName]}
           </AppText>
         )}
-        {children}
+        {/* Larger text would push the panel over the object that it edits. */}
+        <MaxFontScale value={1.5}>{children}</MaxFontScale>
       </ScrollView>
       {tools &&
         (isLandscape ? (
@@ -115,6 +124,9 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
   },
+  headerSide: { minWidth: 124 },
+  leading: { alignItems: 'flex-start' },
+  trailing: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.xs },
   title: { flex: 1, paddingHorizontal: SPACING.xs },
   body: { flexGrow: 0 },
   bodyContent: {
@@ -123,7 +135,13 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
   },
+  tightBodyContent: { paddingHorizontal: SPACING.sm },
   toolScroll: { flexGrow: 0, flexShrink: 0 },
   toolRow: { flexGrow: 1, paddingHorizontal: SPACING.xs },
-  toolGrid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.sm },
+  toolGrid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+  },
 }));

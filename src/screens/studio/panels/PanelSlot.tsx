@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -11,22 +10,10 @@ interface SlotProps {
   readonly children: ReactNode;
 }
 
-/** Controls that give way to a panel. They keep their space, so the disc never moves. */
+/** Controls that give way to a panel. Their parent needs a fixed size, or the disc would move. */
 export function HiddenByPanel({ style, children }: SlotProps): ReactElement {
   const isHidden = useAppSelector((state) => state.editor.panel !== null);
-  const [height, setHeight] = useState<number>();
-  return (
-    <View style={[style, isHidden && { height }]}>
-      <View
-        style={isHidden ? styles.hidden : styles.shown}
-        onLayout={({ nativeEvent: { layout } }) => {
-          if (layout.height > 0) setHeight(layout.height);
-        }}
-      >
-        {children}
-      </View>
-    </View>
-  );
+  return <View style={[style, isHidden && styles.hidden]}>{children}</View>;
 }
 
 /** Covers the whole screen, because the keyboard's position is known relative to the screen. */
@@ -41,7 +28,6 @@ export function PanelOverlay({ style }: Pick<SlotProps, 'style'>): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  shown: { flexShrink: 1 },
   hidden: { display: 'none' },
   overlay: { pointerEvents: 'box-none' },
   panelArea: { flex: 1 },

@@ -9,12 +9,14 @@ import { settingsChanged } from '../../../store/settingsSlice';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { SliderField } from '../../../ui/SliderField';
 import { SwitchRow } from '../../../ui/SwitchRow';
+import { useWindowClass } from '../../../ui/useWindowClass';
 import { PanelFrame } from './PanelFrame';
 
 const DIRECTION_OPTIONS = [
   { value: -1, label: 'Turn left' },
   { value: 1, label: 'Turn right' },
 ] as const;
+const HEADER_CONTROL_WIDTH = 164;
 
 export function SpinMenu(): ReactElement {
   const dispatch = useAppDispatch();
@@ -22,8 +24,19 @@ export function SpinMenu(): ReactElement {
     (state) => state.settings,
   );
   const sectorCount = useAppSelector((state) => getStrobeStepCount(selectDisc(state)));
+  const { isLandscape } = useWindowClass();
+  const directionControl = (
+    <SegmentedControl
+      label="Direction"
+      options={DIRECTION_OPTIONS}
+      value={spinDirection}
+      onChange={(direction) => dispatch(settingsChanged({ spinDirection: direction }))}
+      style={!isLandscape && { width: HEADER_CONTROL_WIDTH }}
+    />
+  );
+  // Below the disc there is room for only three rows, so the direction joins the header.
   return (
-    <PanelFrame title="Spin" canCancel={false}>
+    <PanelFrame title="Spin" canCancel={false} headerAction={!isLandscape && directionControl}>
       <SliderField
         label="Speed"
         caption="Speed"
@@ -32,12 +45,7 @@ export function SpinMenu(): ReactElement {
         value={spinSpeedDegPerS}
         onChange={(speed) => dispatch(settingsChanged({ spinSpeedDegPerS: speed }))}
       />
-      <SegmentedControl
-        label="Direction"
-        options={DIRECTION_OPTIONS}
-        value={spinDirection}
-        onChange={(direction) => dispatch(settingsChanged({ spinDirection: direction }))}
-      />
+      {isLandscape && directionControl}
       <SwitchRow
         label="Frame guides"
         isOn={isSectorGuideOn}

@@ -13,8 +13,8 @@ import { settingsChanged } from '../../../store/settingsSlice';
 import { AppText } from '../../../ui/AppText';
 import { ColorSwatches } from '../../../ui/ColorSwatches';
 import { Slider } from '../../../ui/Slider';
-import { SPACING } from '../../../ui/theme';
 import { ToolButton, ToolGroup } from '../../../ui/ToolButton';
+import { useWindowClass } from '../../../ui/useWindowClass';
 
 const TOOLS = [
   { tool: 'ink', label: 'Ink', icon: PenLine },
@@ -47,6 +47,7 @@ export function BrushKindTools({ style }: StyleProps): ReactElement {
 
 export function BrushSizeSlider({ style }: StyleProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { isNarrow } = useWindowClass();
   const sizePt = useAppSelector((state) => state.settings.brushSizePt);
   return (
     <View style={[styles.sliderRow, style]}>
@@ -54,10 +55,16 @@ export function BrushSizeSlider({ style }: StyleProps): ReactElement {
         label="Brush size"
         range={BRUSH_SIZE_RANGE}
         value={sizePt}
+        isTapered
         onChange={(brushSizePt) => dispatch(settingsChanged({ brushSizePt }))}
       />
-      <AppText aria-hidden variant="footnote" maxFontSizeMultiplier={1.2} style={styles.sizeText}>
-        {sizePt} pt
+      <AppText
+        aria-hidden
+        variant="footnote"
+        maxFontSizeMultiplier={1.2}
+        style={[styles.sizeText, isNarrow && styles.narrowSizeText]}
+      >
+        {isNarrow ? sizePt : `${sizePt} pt`}
       </AppText>
     </View>
   );
@@ -82,11 +89,7 @@ export function PaintSwatches({ columnCount }: { readonly columnCount?: number }
 }
 
 const styles = StyleSheet.create({
-  sliderRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingLeft: SPACING.xs,
-  },
-  sizeText: { minWidth: 38, fontWeight: '600', fontVariant: ['tabular-nums'], textAlign: 'right' },
+  sliderRow: { flexDirection: 'row', alignItems: 'center' },
+  sizeText: { minWidth: 38, fontWeight: '600', fontVariant: ['tabular-nums'], textAlign: 'center' },
+  narrowSizeText: { minWidth: 20 },
 });

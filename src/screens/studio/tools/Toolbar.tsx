@@ -10,7 +10,7 @@ import { SymmetryTools } from './SymmetryTools';
 /** Below the disc: three rows on a phone, two on a tablet. */
 export function BottomToolbar(): ReactElement {
   const styles = useStyles();
-  const { isTablet, isNarrow } = useWindowClass();
+  const { isTablet, isShort, isNarrow } = useWindowClass();
   if (isTablet) {
     return (
       <View style={[styles.bottomToolbar, styles.tabletToolbar]}>
@@ -29,7 +29,13 @@ export function BottomToolbar(): ReactElement {
     );
   }
   return (
-    <View style={[styles.bottomToolbar, isNarrow && styles.narrowToolbar]}>
+    <View
+      style={[
+        styles.bottomToolbar,
+        isShort && styles.shortToolbar,
+        isNarrow && styles.narrowToolbar,
+      ]}
+    >
       <View style={[styles.row, isNarrow && styles.narrowRow]}>
         <SpinTools style={styles.threeWide} />
         <SymmetryTools style={styles.fourWide} />
@@ -49,7 +55,7 @@ export function SideToolbar(): ReactElement {
   const { isTablet } = useWindowClass();
   return (
     <ScrollView
-      style={styles.sideToolbar}
+      style={[styles.sideToolbar, !isTablet && styles.phoneSideToolbar]}
       contentContainerStyle={isTablet ? styles.tabletColumn : styles.phoneColumn}
     >
       <SpinTools />
@@ -63,15 +69,21 @@ export function SideToolbar(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   bottomToolbar: {
-    gap: SPACING.sm,
+    flex: 1,
+    justifyContent: 'space-between',
     padding: SPACING.md - 2,
     paddingBottom: SPACING.sm,
     borderTopLeftRadius: RADIUS.panel,
     borderTopRightRadius: RADIUS.panel,
     backgroundColor: colors.surface,
   },
-  narrowToolbar: { gap: SPACING.xs, padding: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: 2 },
-  tabletToolbar: { gap: SPACING.md, padding: SPACING.lg + 4, paddingBottom: SPACING.md },
+  shortToolbar: { paddingTop: 5, paddingBottom: 2 },
+  narrowToolbar: {
+    paddingHorizontal: SPACING.xs,
+    borderTopLeftRadius: RADIUS.control + 4,
+    borderTopRightRadius: RADIUS.control + 4,
+  },
+  tabletToolbar: { padding: SPACING.lg + 4, paddingBottom: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   narrowRow: { gap: SPACING.xs },
   paintRow: { gap: SPACING.lg },
@@ -80,6 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
   eightWide: { flex: 8 },
   phoneBrushes: { width: 180 },
   sideToolbar: { flexGrow: 0, borderRadius: RADIUS.panel, backgroundColor: colors.surface },
+  phoneSideToolbar: { borderRadius: RADIUS.control + 4 },
   tabletColumn: { gap: SPACING.md - 2, padding: SPACING.md + 2 },
-  phoneColumn: { gap: 3, padding: 6, paddingBottom: 2 },
+  phoneColumn: { gap: 2, padding: 5, paddingBottom: 0 },
 }));
