@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import type { AnimatedFormat } from '../../export/frameSchedule';
 import { VIDEO_DURATIONS_S } from '../../store/export/exportOptions';
 import { selectAnimationPlan } from '../../store/export/exportSelectors';
-import { useAppSelector } from '../../store/hooks';
+import { exportJobChanged } from '../../store/export/exportSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { TrackPicker } from '../player/TrackPicker';
 import { describeSmooth } from './exportText';
 import { useExportOptions } from './useExportOptions';
 import { VideoSizeControl } from './VideoSizeControl';
@@ -16,6 +18,7 @@ const DURATION_OPTIONS = VIDEO_DURATIONS_S.map((value) => ({
 }));
 
 export function AnimationOptions({ format }: { readonly format: AnimatedFormat }): ReactElement {
+  const dispatch = useAppDispatch();
   const { options, changeOptions, isDisabled } = useExportOptions();
   const plan = useAppSelector(selectAnimationPlan);
   // A Strobe GIF has one frame per step at any frame rate.
@@ -31,6 +34,11 @@ export function AnimationOptions({ format }: { readonly format: AnimatedFormat }
             value={options.videoDurationS}
             onChange={(videoDurationS) => changeOptions({ videoDurationS })}
             isDisabled={isDisabled}
+          />
+          <TrackPicker
+            isInSheet
+            isDisabled={isDisabled}
+            onChange={() => dispatch(exportJobChanged({ status: 'idle' }))}
           />
         </>
       )}

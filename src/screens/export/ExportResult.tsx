@@ -41,7 +41,7 @@ export function ExportResult({ file, isSaved }: ExportResultProps): ReactElement
   return (
     <>
       <View role="alert" style={styles.status}>
-        <CircleCheck size={16} color={colors.accent} />
+        <CircleCheck size={16} color={colors.accent} style={styles.icon} />
         <AppText variant="footnote" style={styles.statusText}>
           {`Your ${FORMAT_NOUNS[file.format]} is ${isSaved ? 'in Photos' : 'ready'} · ${formatByteCount(file.byteCount)}`}
         </AppText>
@@ -77,6 +77,7 @@ export function ExportResult({ file, isSaved }: ExportResultProps): ReactElement
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  icon: { flexShrink: 0 },
   statusText: { flexShrink: 1, fontWeight: '600' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1, paddingHorizontal: SPACING.md },

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import Paintbrush from 'lucide-react-native/icons/paintbrush';
+import Brush from 'lucide-react-native/icons/brush';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
@@ -28,7 +28,7 @@ export function ExportSheet({ navigation, route }: ExportSheetProps): ReactEleme
   return (
     <Sheet title="Export" onClose={closeSheet}>
       <EmptyState
-        icon={Paintbrush}
+        icon={Brush}
         title="Nothing to play yet"
         message={
           isDiscEmpty(disc)

@@ -35,7 +35,7 @@ export const FAILURE_TEXTS: Record<ExportFailure, { title: string; message: stri
   },
   music: {
     title: 'The music could not be added',
-    message: 'Choose another track in the Player, then try again.',
+    message: 'Choose another track, then try again.',
   },
   unknown: {
     title: 'Export failed',

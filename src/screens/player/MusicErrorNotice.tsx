@@ -6,7 +6,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { MUSIC_FILE_LIMIT_MB } from '../../model/music';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { type MusicError, musicErrorDismissed } from '../../store/music/musicSlice';
-import { AppText } from '../../ui/AppText';
+import { AppText, MaxFontScale } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { SpringIn } from '../../ui/SpringIn';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
@@ -43,15 +43,17 @@ export function MusicErrorNotice(): ReactElement | null {
       <SpringIn style={styles.notice}>
         <CircleAlert size={22} color={colors.danger} />
         <View accessible role="alert" style={styles.texts}>
-          <AppText variant="label">{title}</AppText>
-          {error.name && (
-            <AppText variant="footnote" numberOfLines={1} ellipsizeMode="middle">
-              {error.name}
+          <MaxFontScale value={1.4}>
+            <AppText variant="label">{title}</AppText>
+            {error.name && (
+              <AppText variant="footnote" numberOfLines={1} ellipsizeMode="middle">
+                {error.name}
+              </AppText>
+            )}
+            <AppText variant="footnote" color="textMuted">
+              {advice}
             </AppText>
-          )}
-          <AppText variant="footnote" color="textMuted">
-            {advice}
-          </AppText>
+          </MaxFontScale>
         </View>
         <IconButton
           label="Dismiss"

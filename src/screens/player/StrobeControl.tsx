@@ -12,6 +12,7 @@ import { settingsChanged } from '../../store/settingsSlice';
 import { IconButton } from '../../ui/Button';
 import { useHaptics } from '../../ui/haptics';
 import { ToolButton } from '../../ui/ToolButton';
+import { useWindowClass } from '../../ui/useWindowClass';
 
 interface StrobeControlProps {
   readonly toggleStyle: StyleProp<ViewStyle>;
@@ -22,7 +23,9 @@ export function StrobeControl({ toggleStyle }: StrobeControlProps): ReactElement
   const dispatch = useAppDispatch();
   const haptics = useHaptics();
   const stepCount = useAppSelector(selectStrobeStepCount);
+  const { isNarrow } = useWindowClass();
   const isOn = stepCount !== null;
+  const stepCaption = isNarrow ? `×${stepCount}` : `${stepCount} steps`;
 
   function changeStepCount(nextStepCount: number): void {
     haptics.playHaptic('selection');
@@ -44,7 +47,7 @@ export function StrobeControl({ toggleStyle }: StrobeControlProps): ReactElement
       <ToolButton
         role="switch"
         label="Strobe"
-        caption={isOn ? `${stepCount} steps` : undefined}
+        caption={isOn ? stepCaption : undefined}
         accessibilityHint={isOn ? `${stepCount} steps per turn` : 'Plays the disc frame by frame'}
         icon={Aperture}
         isChecked={isOn}

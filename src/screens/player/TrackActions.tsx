@@ -53,7 +53,7 @@ function RemoveTrackButton({ track }: { readonly track: ImportedTrack }): ReactE
 export function TrackActions(): ReactElement {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
-  const { isNarrow } = useWindowClass();
+  const { isShort } = useWindowClass();
   const { fontScale } = useWindowDimensions();
   const isCopying = useAppSelector((state) => state.music.importStatus === 'copying');
   const track = useAppSelector(selectCurrentImportedTrack);
@@ -68,7 +68,7 @@ export function TrackActions(): ReactElement {
       </View>
     );
   }
-  const ImportButton = track && isNarrow ? IconButton : Button;
+  const ImportButton = track && isShort ? IconButton : Button;
   return (
     <View style={[styles.row, track && styles.spreadRow]}>
       <ImportButton

@@ -19,8 +19,16 @@ const FIXED_OPTIONS = [
   ...BUILT_IN_TRACKS.map((track) => ({ ...track, icon: Music })),
 ];
 
+interface TrackPickerProps {
+  /** In a sheet the chips always form one row. */
+  readonly isInSheet?: boolean;
+  readonly isDisabled?: boolean;
+  /** Called after another track has been chosen. */
+  readonly onChange?: () => void;
+}
+
 /** One chip for each track: a scrolling row, or wrapped rows in a tablet's side panel. */
-export function TrackPicker(): ReactElement {
+export function TrackPicker({ isInSheet, isDisabled, onChange }: TrackPickerProps): ReactElement {
   const dispatch = useAppDispatch();
   const { isLandscape, isTablet } = useWindowClass();
   const isMotionReduced = useReducedMotion();
@@ -37,7 +45,7 @@ export function TrackPicker(): ReactElement {
     scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
   }, [chosenLayout, rowWidth, isMotionReduced]);
 
-  const isWrapped = isLandscape && isTablet;
+  const isWrapped = isLandscape && isTablet && !isInSheet;
   const options = [
     ...FIXED_OPTIONS,
     ...importedTracks.map((track) => ({ ...track, icon: FileMusic })),
@@ -55,7 +63,12 @@ export function TrackPicker(): ReactElement {
           label={title}
           icon={icon}
           isChecked={id === chosenId}
-          onPress={() => void dispatch(chooseTrack(id === OFF_ID ? null : id))}
+          isRaised={isInSheet}
+          isDisabled={isDisabled}
+          onPress={() => {
+            void dispatch(chooseTrack(id === OFF_ID ? null : id));
+            if (id !== chosenId) onChange?.();
+          }}
           onLayout={({ nativeEvent: { layout } }) =>
             setLayoutById((layouts) => ({ ...layouts, [id]: layout }))
           }
@@ -70,7 +83,7 @@ export function TrackPicker(): ReactElement {
       horizontal
       showsHorizontalScrollIndicator={false}
       onLayout={({ nativeEvent: { layout } }) => setRowWidth(layout.width)}
-      style={styles.row}
+      style={[styles.row, isInSheet && styles.sheetRow]}
       contentContainerStyle={styles.rowContent}
     >
       {chips}
@@ -80,6 +93,8 @@ export function TrackPicker(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0 },
+  // Scrolls under the sheet's padding, up to its edges.
+  sheetRow: { marginHorizontal: -SPACING.lg },
   rowContent: { flexGrow: 1, justifyContent: 'center' },
   chips: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   wrappedChips: { flexWrap: 'wrap', justifyContent: 'center' },

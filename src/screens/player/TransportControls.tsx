@@ -10,7 +10,6 @@ import { startPlayback, stopPlayback } from '../../store/playback/playbackThunks
 import { settingsChanged } from '../../store/settingsSlice';
 import { IconButton } from '../../ui/Button';
 import { useHaptics } from '../../ui/haptics';
-import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { ToolButton } from '../../ui/ToolButton';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { StrobeControl } from './StrobeControl';
@@ -47,7 +46,7 @@ export function TransportControls(): ReactElement {
           dispatch(isPlaying ? stopPlayback() : startPlayback());
         }}
       />
-      <View style={[styles.side, styles.strobeSide]}>
+      <View style={styles.side}>
         <StrobeControl toggleStyle={styles.toggle} />
       </View>
     </View>
@@ -59,7 +58,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
   },
   side: {
     flex: 1,
@@ -68,7 +66,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  // Reserved while Strobe is off too, so that no control moves when the step buttons appear.
-  strobeSide: { minWidth: TOGGLE_WIDTH + 2 * MIN_TARGET_SIZE },
-  toggle: { flexGrow: 0, flexBasis: TOGGLE_WIDTH },
+  toggle: { flexGrow: 0, flexShrink: 1, flexBasis: TOGGLE_WIDTH },
 });
