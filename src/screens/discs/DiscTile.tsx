@@ -35,7 +35,6 @@ export function DiscTile(props: DiscTileProps): ReactElement {
     <View style={[styles.tile, { width }]}>
       <Touchable
         label={label}
-        accessibilityHint={caption}
         aria-busy={props.isBusy}
         onPress={props.onPress}
         onLongPress={onOpenMenu}
@@ -51,10 +50,15 @@ export function DiscTile(props: DiscTileProps): ReactElement {
         <AppText variant="label" numberOfLines={2} isCentered>
           {title}
         </AppText>
-        <AppText variant="footnote" color={isHighlighted ? 'accent' : 'textMuted'} isCentered>
-          {caption}
-        </AppText>
       </Touchable>
+      <AppText
+        variant="footnote"
+        color={isHighlighted ? 'accent' : 'textMuted'}
+        isCentered
+        style={styles.caption}
+      >
+        {caption}
+      </AppText>
       {onOpenMenu && (
         <IconButton
           label={`Options for ${title}`}
@@ -69,14 +73,16 @@ export function DiscTile(props: DiscTileProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tile: { paddingHorizontal: TILE_PADDING, paddingBottom: SPACING.lg },
+  tile: { paddingHorizontal: 2, paddingBottom: SPACING.lg },
   ring: {
+    alignSelf: 'center',
     marginBottom: SPACING.sm,
     padding: RING_GAP,
     borderWidth: RING_WIDTH,
     borderRadius: RADIUS.pill,
     borderColor: 'transparent',
   },
+  caption: { fontSize: 12, lineHeight: 16, marginTop: 2 },
   highlightedRing: { borderColor: colors.accent },
   menuButton: { position: 'absolute', right: 0 },
 }));

@@ -1,5 +1,4 @@
 import Download from 'lucide-react-native/icons/download';
-import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,14 +21,12 @@ import { DiscGrid } from './DiscGrid';
 import { DiscMenu } from './DiscMenu';
 import { ExampleSection } from './ExampleSection';
 import { formatDiscDate } from './formatDiscDate';
-import { NewDiscDialog } from './NewDiscDialog';
+import { NewDiscButton } from './NewDiscButton';
 import { StoredDiscTile } from './StoredDiscTile';
 import { useDiscOperation } from './useDiscOperation';
 
 type OpenDialog =
-  | { kind: 'newDisc' }
-  | { kind: 'menu'; summary: DiscSummary }
-  | { kind: 'importFailure'; message: string };
+  { kind: 'menu'; summary: DiscSummary } | { kind: 'importFailure'; message: string };
 
 export function DiscsScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -73,13 +70,7 @@ export function DiscsScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="My discs" leading={<BackButton />}>
-        <Button
-          label="New disc"
-          icon={Plus}
-          variant="primary"
-          onPress={() => setDialog({ kind: 'newDisc' })}
-          style={styles.newDiscButton}
-        />
+        <NewDiscButton />
       </ScreenHeader>
       <SaveFailureNotice />
       <DiscGrid
@@ -108,7 +99,6 @@ export function DiscsScreen(): ReactElement {
           />
         }
       />
-      {dialog?.kind === 'newDisc' && <NewDiscDialog onClose={closeDialog} />}
       {dialog?.kind === 'menu' && <DiscMenu summary={dialog.summary} onClose={closeDialog} />}
       {dialog?.kind === 'importFailure' && (
         <Dialog
@@ -123,7 +113,6 @@ export function DiscsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  newDiscButton: { maxWidth: '45%', marginRight: SPACING.sm, paddingHorizontal: SPACING.lg },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

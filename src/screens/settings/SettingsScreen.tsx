@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { TURNTABLE_COLORS } from '../../model/colors';
 import type { Settings } from '../../model/settings';
@@ -12,10 +12,11 @@ import { ColorSwatches } from '../../ui/ColorSwatches';
 import { Screen, ScreenHeader } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { useWindowClass } from '../../ui/useWindowClass';
-import { GESTURE_TIPS } from '../gestureTips';
-import { NewDiscButton } from './NewDiscButton';
+import { NewDiscButton } from '../discs/NewDiscButton';
+import { SettingsSection } from './SettingsSection';
+import { TipList } from './TipList';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -37,32 +38,7 @@ const SWITCHES = [
   },
 ] as const;
 
-function Section({
-  title,
-  children,
-}: {
-  readonly title: string;
-  readonly children: ReactNode;
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.section}>
-      <AppText
-        variant="footnote"
-        color="textMuted"
-        role="heading"
-        aria-level={2}
-        style={styles.sectionTitle}
-      >
-        {title}
-      </AppText>
-      <View style={styles.card}>{children}</View>
-    </View>
-  );
-}
-
 export function SettingsScreen(): ReactElement {
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const { isTablet, isLandscape } = useWindowClass();
   const settings = useAppSelector((state) => state.settings);
@@ -72,18 +48,20 @@ export function SettingsScreen(): ReactElement {
   };
   return (
     <Screen>
+      <ScreenHeader title="Settings">
+        <NewDiscButton />
+      </ScreenHeader>
       <ScrollView contentContainerStyle={styles.page}>
-        <ScreenHeader title="Settings" />
         <View style={styles.sections}>
-          <Section title="Theme">
+          <SettingsSection title="Theme">
             <SegmentedControl
               label="Theme"
               options={THEME_OPTIONS}
               value={settings.theme}
               onChange={(theme) => changeSettings({ theme })}
             />
-          </Section>
-          <Section title={`Turntable · ${TURNTABLE_COLORS[turntableColorIndex]!.name}`}>
+          </SettingsSection>
+          <SettingsSection title={`Turntable · ${TURNTABLE_COLORS[turntableColorIndex]!.name}`}>
             <ColorSwatches
               label="Turntable color"
               colors={TURNTABLE_COLORS}
@@ -91,8 +69,8 @@ export function SettingsScreen(): ReactElement {
               selectedIndex={turntableColorIndex}
               onSelect={(index) => dispatch(setTurntableColor(index))}
             />
-          </Section>
-          <Section title="Drawing">
+          </SettingsSection>
+          <SettingsSection title="Drawing">
             {SWITCHES.map(({ key, ...rowProps }) => (
               <SwitchRow
                 key={key}
@@ -101,17 +79,10 @@ export function SettingsScreen(): ReactElement {
                 {...rowProps}
               />
             ))}
-          </Section>
-          <NewDiscButton />
-          <Section title="Show it on a TV">
-            <AppText>Start Screen Mirroring or Cast, or plug in a cable.</AppText>
-            <AppText color="textMuted">The TV shows only the disc. Your tools stay here.</AppText>
-          </Section>
-          <Section title="Tips">
-            {Object.values(GESTURE_TIPS).map((tip) => (
-              <AppText key={tip}>{tip}</AppText>
-            ))}
-          </Section>
+          </SettingsSection>
+          <SettingsSection title="Tips">
+            <TipList />
+          </SettingsSection>
           <AppText variant="footnote" color="textMuted" isCentered>
             Your discs and music stay on this device unless you share them.
           </AppText>
@@ -121,15 +92,7 @@ export function SettingsScreen(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   page: { width: '100%', maxWidth: 720, alignSelf: 'center', paddingBottom: SPACING.xl },
-  sections: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
-  section: { gap: 6 },
-  sectionTitle: { fontWeight: '600', marginLeft: SPACING.xs },
-  card: {
-    gap: SPACING.sm,
-    padding: SPACING.md,
-    borderRadius: RADIUS.panel,
-    backgroundColor: colors.surface,
-  },
-}));
+  sections: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+});
