@@ -54,6 +54,7 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
+      'import/no-duplicates': ['error', { 'prefer-inline': true }],
       // The compiler checks these, and much faster.
       'import/namespace': 'off',
       'import/default': 'off',

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { DisplayRoot } from '../screens/display/DisplayRoot';
 import { connectDisplay } from '../store/display/connectDisplay';

@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { useAppContext, useAppSelector } from '../store/hooks';
 import { useTheme } from '../ui/theme';

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import type { ComponentType, ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { Dimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -7,8 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { clamp } from '../model/ranges';
 import { LaunchGate } from '../screens/launch/LaunchGate';
 import type { Services } from '../services/Services';
-import { createStore } from '../store/createStore';
-import type { AppContext, AppStore } from '../store/createStore';
+import { createStore, type AppContext, type AppStore } from '../store/createStore';
 import { connectStudio } from '../store/editor/connectStudio';
 import { connectExport } from '../store/export/connectExport';
 import { connectPersistence } from '../store/persistence/connectPersistence';

@@ -1,5 +1,11 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
-import type { ImageFormat, SkImage, SkSurface } from '@shopify/react-native-skia';
+import {
+  AlphaType,
+  ColorType,
+  Skia,
+  type ImageFormat,
+  type SkImage,
+  type SkSurface,
+} from '@shopify/react-native-skia';
 
 import { drawPaintSurface, type PaintSurface } from '../rendering/drawPaintSurface';
 import { createDiscSurface } from '../rendering/surfaces';

@@ -1,8 +1,12 @@
 import { ImageFormat } from '@shopify/react-native-skia';
 
 import { renderLayers } from '../rendering/renderLayers';
-import { createStageOptions } from './ExportJob';
-import type { Artwork, ExportContext, ExportJobResult } from './ExportJob';
+import {
+  createStageOptions,
+  type Artwork,
+  type ExportContext,
+  type ExportJobResult,
+} from './ExportJob';
 import { FrameSurface } from './FrameSurface';
 import { writeOutputFile } from './storageSpace';
 

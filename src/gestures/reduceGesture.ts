@@ -1,15 +1,16 @@
 import type { Point } from '../model/records';
 import { getAngleDeg, getDistance, normalizeSignedAngleDeg, ORIGIN } from '../model/transform';
 import { PAINT_RADIUS_FRACTION } from '../model/viewport';
-import { chainResults, updatePointers } from './gestureTypes';
-import type {
-  GestureCommand,
-  GestureContext,
-  GestureInput,
-  GestureResult,
-  GestureState,
-  PointerRole,
-  TrackedPointer,
+import {
+  chainResults,
+  updatePointers,
+  type GestureCommand,
+  type GestureContext,
+  type GestureInput,
+  type GestureResult,
+  type GestureState,
+  type PointerRole,
+  type TrackedPointer,
 } from './gestureTypes';
 import { isStylusDown, reducePressure, rejectPalm } from './stylus';
 import { findTwistCandidate, resolveTwistCandidate, TWIST_WINDOW_MS } from './twist';

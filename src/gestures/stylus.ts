@@ -1,5 +1,9 @@
-import { chainResults, updatePointers } from './gestureTypes';
-import type { GestureResult, GestureState } from './gestureTypes';
+import {
+  chainResults,
+  updatePointers,
+  type GestureResult,
+  type GestureState,
+} from './gestureTypes';
 
 /** A finger stroke that began at most this long before the stylus landed is a palm. */
 const PALM_WINDOW_MS = 400;

@@ -1,6 +1,10 @@
 import { getAngleDeg, getDistance, normalizeSignedAngleDeg, RAD_PER_DEG } from '../model/transform';
-import { updatePointers } from './gestureTypes';
-import type { GestureResult, GestureState, TwistCandidate } from './gestureTypes';
+import {
+  updatePointers,
+  type GestureResult,
+  type GestureState,
+  type TwistCandidate,
+} from './gestureTypes';
 
 export const TWIST_WINDOW_MS = 150;
 const TWIST_THRESHOLD_DEG = 5;

@@ -1,7 +1,12 @@
-import { getDistanceToPaint, interpolatePoints, readPoint, startsSubpath } from './geometry';
-import type { Circle, StrokePoint } from './geometry';
-import { VALUES_PER_POINT } from './records';
-import type { Geometry, LayerSymmetry } from './records';
+import {
+  getDistanceToPaint,
+  interpolatePoints,
+  readPoint,
+  startsSubpath,
+  type Circle,
+  type StrokePoint,
+} from './geometry';
+import { VALUES_PER_POINT, type Geometry, type LayerSymmetry } from './records';
 import { getSymmetryTransforms } from './symmetry';
 import { applyTransform, getDistance, ORIGIN } from './transform';
 

@@ -1,7 +1,6 @@
 import { createRandom } from './createRandom';
 import { createStreak } from './createStreak';
-import { appendPoint, interpolatePoints } from './geometry';
-import type { StrokePoint } from './geometry';
+import { appendPoint, interpolatePoints, type StrokePoint } from './geometry';
 import { DISC_RADIUS_PT } from './records';
 import { getDistance, ORIGIN, rotatePoint } from './transform';
 

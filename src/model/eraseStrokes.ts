@@ -1,5 +1,4 @@
-import { EraserArea } from './EraserArea';
-import type { Segment } from './EraserArea';
+import { EraserArea, type Segment } from './EraserArea';
 import {
   appendPoint,
   createGeometry,
@@ -8,12 +7,10 @@ import {
   interpolatePoints,
   readPoint,
   startsSubpath,
+  type StrokePoint,
 } from './geometry';
-import type { StrokePoint } from './geometry';
-import { updateLayer } from './layerEdits';
-import type { Drawing } from './layerEdits';
-import { UNITS_PER_PT, VALUES_PER_POINT } from './records';
-import type { Geometry, Stroke } from './records';
+import { updateLayer, type Drawing } from './layerEdits';
+import { UNITS_PER_PT, VALUES_PER_POINT, type Geometry, type Stroke } from './records';
 import { getDistance, getMatrix } from './transform';
 
 const CUT_PRECISION_PT = 0.4;

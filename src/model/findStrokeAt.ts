@@ -1,6 +1,5 @@
 import { getDistanceToPaint, getStrokeBounds, readPoint, startsSubpath } from './geometry';
-import { VALUES_PER_POINT } from './records';
-import type { Layer, Point, Stroke, Transform } from './records';
+import { VALUES_PER_POINT, type Layer, type Point, type Stroke, type Transform } from './records';
 import { getSymmetryTransforms } from './symmetry';
 import { applyTransform, getDistance, invertTransform, ORIGIN } from './transform';
 

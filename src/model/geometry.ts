@@ -1,6 +1,5 @@
 import { createId } from './createId';
-import { UNITS_PER_PT, VALUES_PER_POINT } from './records';
-import type { Geometry, Point, Stroke } from './records';
+import { UNITS_PER_PT, VALUES_PER_POINT, type Geometry, type Point, type Stroke } from './records';
 import { applyTransform } from './transform';
 
 export interface Circle extends Point {

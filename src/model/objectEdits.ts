@@ -1,9 +1,7 @@
 import { createId } from './createId';
 import { getActiveLayer } from './disc';
-import { getGroupBounds } from './geometry';
-import type { Circle } from './geometry';
-import { transformStroke, updateLayer } from './layerEdits';
-import type { Drawing } from './layerEdits';
+import { getGroupBounds, type Circle } from './geometry';
+import { transformStroke, updateLayer, type Drawing } from './layerEdits';
 import { assertWithinLimits, getCopyGrowth } from './limits';
 import type { Layer, Point, Stroke, Transform } from './records';
 import {
@@ -12,8 +10,8 @@ import {
   createRadialCopies,
   findCopyTranslation,
   removeCoincidentCopies,
+  type Motion,
 } from './strokeCopies';
-import type { Motion } from './strokeCopies';
 import {
   applyTransform,
   composeTransforms,

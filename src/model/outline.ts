@@ -1,9 +1,6 @@
-import { getPassWidthPt } from './brushPasses';
-import type { BrushPass } from './brushPasses';
-import { readPoint, startsSubpath } from './geometry';
-import type { Circle } from './geometry';
-import { UNITS_PER_PT, VALUES_PER_POINT } from './records';
-import type { Point } from './records';
+import { getPassWidthPt, type BrushPass } from './brushPasses';
+import { readPoint, startsSubpath, type Circle } from './geometry';
+import { UNITS_PER_PT, VALUES_PER_POINT, type Point } from './records';
 
 /** At most this many points of a stroke in progress are traced in a frame; the rest are pixels. */
 export const MAX_TAIL_POINT_COUNT = 48;

@@ -1,11 +1,15 @@
 import { HUE_COUNT } from './colors';
 import { createId } from './createId';
-import { getGroupBounds, getPointCount, getStrokeBounds, readPoint } from './geometry';
-import type { Circle } from './geometry';
+import { getGroupBounds, getPointCount, getStrokeBounds, readPoint, type Circle } from './geometry';
 import { transformStroke } from './layerEdits';
 import { clamp, SCALE_RANGE } from './ranges';
-import { DISC_RADIUS_PT, VALUES_PER_POINT } from './records';
-import type { Point, Stroke, Transform } from './records';
+import {
+  DISC_RADIUS_PT,
+  VALUES_PER_POINT,
+  type Point,
+  type Stroke,
+  type Transform,
+} from './records';
 import {
   composeTransforms,
   createRotation,

@@ -1,5 +1,4 @@
-import { DISC_RADIUS_PT } from './records';
-import type { Point } from './records';
+import { DISC_RADIUS_PT, type Point } from './records';
 import { getDistance, ORIGIN } from './transform';
 
 /** The part of view space that fills the paint area. The rim frames it like a lens. */

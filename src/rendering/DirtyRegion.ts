@@ -1,5 +1,4 @@
-import { ClipOp } from '@shopify/react-native-skia';
-import type { SkCanvas } from '@shopify/react-native-skia';
+import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 
 import type { Circle } from '../model/geometry';
 import type { Layer, Stroke, Transform } from '../model/records';

@@ -1,10 +1,7 @@
-import { Skia } from '@shopify/react-native-skia';
-import type { SkImage, SkSurface } from '@shopify/react-native-skia';
+import { Skia, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 
-import { getBrushPasses } from '../model/brushPasses';
-import type { BrushPass } from '../model/brushPasses';
-import { getEnclosingCircle } from '../model/geometry';
-import type { Circle } from '../model/geometry';
+import { getBrushPasses, type BrushPass } from '../model/brushPasses';
+import { getEnclosingCircle, type Circle } from '../model/geometry';
 import type { Layer, Stroke, Transform } from '../model/records';
 import { getSymmetryTransforms, hasSameSymmetry } from '../model/symmetry';
 import { Checkpoints, MAX_CHECKPOINT_AGE } from './Checkpoints';

@@ -1,11 +1,9 @@
-import { Skia } from '@shopify/react-native-skia';
-import type { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
+import { Skia, type SkCanvas, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 
 import type { BrushPass } from '../model/brushPasses';
 import { readPoint, slicePoints } from '../model/geometry';
 import { MAX_TAIL_POINT_COUNT } from '../model/outline';
-import { VALUES_PER_POINT } from '../model/records';
-import type { LayerSymmetry } from '../model/records';
+import { VALUES_PER_POINT, type LayerSymmetry } from '../model/records';
 import { getCopyCount, getSymmetryTransforms } from '../model/symmetry';
 import { getDistance } from '../model/transform';
 import { StrokePainter } from './StrokePainter';

@@ -2,11 +2,9 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Circle } from '../model/geometry';
 import type { Layer } from '../model/records';
-import { LayerRaster } from './LayerRaster';
-import type { LayerImage } from './LayerRaster';
+import { LayerRaster, type LayerImage } from './LayerRaster';
 import { RecentImages } from './RecentImages';
-import { countCommonStrokes, countStrokes } from './scene';
-import type { Scene } from './scene';
+import { countCommonStrokes, countStrokes, type Scene } from './scene';
 import { WHOLE_DISC } from './surfaces';
 
 type Group = keyof Scene;

@@ -1,11 +1,17 @@
-import { ClipOp, PaintStyle, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
-import type { SkCanvas, SkPaint, SkPath } from '@shopify/react-native-skia';
+import {
+  ClipOp,
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+  type SkCanvas,
+  type SkPaint,
+  type SkPath,
+} from '@shopify/react-native-skia';
 
-import { getPassWidthPt } from '../model/brushPasses';
-import type { BrushPass } from '../model/brushPasses';
+import { getPassWidthPt, type BrushPass } from '../model/brushPasses';
 import { readPoint } from '../model/geometry';
-import { getUniformWidthPt, traceCenterline, traceEnvelope } from '../model/outline';
-import type { PathSink } from '../model/outline';
+import { getUniformWidthPt, traceCenterline, traceEnvelope, type PathSink } from '../model/outline';
 import type { Transform } from '../model/records';
 import { getMatrix } from '../model/transform';
 

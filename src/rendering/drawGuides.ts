@@ -1,9 +1,7 @@
-import { PaintStyle, PointMode, Skia } from '@shopify/react-native-skia';
-import type { SkCanvas } from '@shopify/react-native-skia';
+import { PaintStyle, PointMode, Skia, type SkCanvas } from '@shopify/react-native-skia';
 
 import type { Circle } from '../model/geometry';
-import { DISC_RADIUS_PT } from '../model/records';
-import type { LayerSymmetry, Point } from '../model/records';
+import { DISC_RADIUS_PT, type LayerSymmetry, type Point } from '../model/records';
 import { getRotationCount } from '../model/symmetry';
 import { getAngleDeg, getDistance, ORIGIN, rotatePoint } from '../model/transform';
 import { withPaint } from './surfaces';

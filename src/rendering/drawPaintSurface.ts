@@ -1,5 +1,4 @@
-import { ClipOp, Skia } from '@shopify/react-native-skia';
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import { ClipOp, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
 import { getTurntableHex } from '../model/colors';
 import { DISC_RADIUS_PT } from '../model/records';

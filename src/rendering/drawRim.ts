@@ -1,5 +1,4 @@
-import { PointMode, Skia, StrokeCap, TileMode } from '@shopify/react-native-skia';
-import type { SkCanvas } from '@shopify/react-native-skia';
+import { PointMode, Skia, StrokeCap, TileMode, type SkCanvas } from '@shopify/react-native-skia';
 
 import { DISC_RADIUS_PT } from '../model/records';
 import { rotatePoint } from '../model/transform';

@@ -1,10 +1,8 @@
-import { BlendMode } from '@shopify/react-native-skia';
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import { BlendMode, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
 import type { LiveRaster } from './LiveRaster';
 import type { SceneImages } from './SceneRasters';
-import { drawDiscImage, withPaint } from './surfaces';
-import type { ImageOptions } from './surfaces';
+import { drawDiscImage, withPaint, type ImageOptions } from './surfaces';
 
 export const ONION_SKIN_OPACITY = 0.38;
 

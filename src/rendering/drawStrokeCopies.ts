@@ -2,8 +2,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { BrushPass } from '../model/brushPasses';
 import { slicePoints } from '../model/geometry';
-import { VALUES_PER_POINT } from '../model/records';
-import type { Stroke, Transform } from '../model/records';
+import { VALUES_PER_POINT, type Stroke, type Transform } from '../model/records';
 import { composeTransforms } from '../model/transform';
 import { StrokePainter } from './StrokePainter';
 import { withPaint } from './surfaces';

@@ -1,7 +1,5 @@
-import { getEnclosingCircle, slicePoints } from '../model/geometry';
-import type { Circle } from '../model/geometry';
-import { VALUES_PER_POINT } from '../model/records';
-import type { Stroke } from '../model/records';
+import { getEnclosingCircle, slicePoints, type Circle } from '../model/geometry';
+import { VALUES_PER_POINT, type Stroke } from '../model/records';
 import { getPaintBounds } from './paintBounds';
 import { hasSameStyle } from './scene';
 

@@ -1,6 +1,5 @@
 import { getBrushPasses, getPassWidthPt } from '../model/brushPasses';
-import { getGeometryBounds, getStrokeBounds } from '../model/geometry';
-import type { Circle } from '../model/geometry';
+import { getGeometryBounds, getStrokeBounds, type Circle } from '../model/geometry';
 import type { Stroke, Transform } from '../model/records';
 import { applyTransform } from '../model/transform';
 

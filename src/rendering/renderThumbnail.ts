@@ -2,8 +2,7 @@ import { ImageFormat, Skia } from '@shopify/react-native-skia';
 
 import { getTurntableHex } from '../model/colors';
 import type { Disc } from '../model/records';
-import { renderLayers } from './renderLayers';
-import type { RenderOptions } from './renderLayers';
+import { renderLayers, type RenderOptions } from './renderLayers';
 import { createDiscSurface, drawDiscImage } from './surfaces';
 
 const THUMBNAIL_SIZE_PX = 448;

@@ -1,5 +1,13 @@
-import { BlendMode, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
-import type { SkCanvas, SkImage, SkPaint, SkSurface } from '@shopify/react-native-skia';
+import {
+  BlendMode,
+  FilterMode,
+  MipmapMode,
+  Skia,
+  type SkCanvas,
+  type SkImage,
+  type SkPaint,
+  type SkSurface,
+} from '@shopify/react-native-skia';
 
 import type { Circle } from '../model/geometry';
 import { DISC_RADIUS_PT } from '../model/records';

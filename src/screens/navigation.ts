@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 export type TabParams = { Studio: undefined; Player: undefined; Settings: undefined };

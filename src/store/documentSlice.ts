@@ -1,5 +1,4 @@
-import { createAction } from '@reduxjs/toolkit';
-import type { UnknownAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import { createDisc } from '../model/disc';
 import type { Drawing } from '../model/layerEdits';

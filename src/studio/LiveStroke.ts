@@ -1,10 +1,13 @@
 import { getBrushPasses } from '../model/brushPasses';
-import { VALUES_PER_POINT } from '../model/records';
-import type { Layer, Point, Stroke } from '../model/records';
+import { VALUES_PER_POINT, type Layer, type Point, type Stroke } from '../model/records';
 import type { Settings } from '../model/settings';
 import { stabilizePoint } from '../model/stabilizePoint';
-import { getStrokeWidthPt, StrokeBuilder } from '../model/StrokeBuilder';
-import type { StrokeOptions, StrokeSample } from '../model/StrokeBuilder';
+import {
+  getStrokeWidthPt,
+  StrokeBuilder,
+  type StrokeOptions,
+  type StrokeSample,
+} from '../model/StrokeBuilder';
 import { StrokeSplitter } from '../model/StrokeSplitter';
 import { hasSameSymmetry } from '../model/symmetry';
 import { getDistance } from '../model/transform';

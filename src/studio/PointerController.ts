@@ -1,14 +1,15 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
-import { INITIAL_GESTURE_STATE } from '../gestures/gestureTypes';
-import type { GestureCommand, GestureInput } from '../gestures/gestureTypes';
+import {
+  INITIAL_GESTURE_STATE,
+  type GestureCommand,
+  type GestureInput,
+} from '../gestures/gestureTypes';
 import { isRejectedPalm } from '../gestures/isRejectedPalm';
 import { reduceGesture } from '../gestures/reduceGesture';
 import { getActiveLayer } from '../model/disc';
-import { findStrokeAt } from '../model/findStrokeAt';
-import type { StrokeHit } from '../model/findStrokeAt';
-import { getPointCapacity } from '../model/limits';
-import type { LimitName } from '../model/limits';
+import { findStrokeAt, type StrokeHit } from '../model/findStrokeAt';
+import { getPointCapacity, type LimitName } from '../model/limits';
 import type { Point } from '../model/records';
 import { rotatePoint } from '../model/transform';
 import { convertToViewPoint, getViewScale } from '../model/viewport';

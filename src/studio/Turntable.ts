@@ -1,6 +1,10 @@
 import { clamp, SPIN_SPEED_RANGE } from '../model/ranges';
-import { createRestingRotation, getRotationDeg, getSpeedDegPerS } from '../model/rotation';
-import type { Rotation } from '../model/rotation';
+import {
+  createRestingRotation,
+  getRotationDeg,
+  getSpeedDegPerS,
+  type Rotation,
+} from '../model/rotation';
 
 export interface MotorSettings {
   readonly isAutoOn: boolean;

@@ -7,12 +7,10 @@ import { getStrobeStepCount } from '../model/symmetryOrder';
 import { FULL_VIEWPORT } from '../model/viewport';
 import { drawMirrorAxes, drawResizeHandle, drawSectorGuides } from '../rendering/drawGuides';
 import { clipToDisc, fillCircle } from '../rendering/drawPaintSurface';
-import { drawRim, RIM_RADIUS_PT } from '../rendering/drawRim';
-import type { RimColors } from '../rendering/drawRim';
+import { drawRim, RIM_RADIUS_PT, type RimColors } from '../rendering/drawRim';
 import { drawScene, ONION_SKIN_OPACITY } from '../rendering/drawScene';
 import { drawDiscImage } from '../rendering/surfaces';
-import { getVisibleRegion } from './StudioRasters';
-import type { StudioRasters } from './StudioRasters';
+import { getVisibleRegion, type StudioRasters } from './StudioRasters';
 import type { StudioState } from './studioTypes';
 
 /**

@@ -1,10 +1,7 @@
-import { createContext, use } from 'react';
-import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
-import type { TextProps } from 'react-native';
+import { createContext, use, type ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { useTheme } from './theme';
-import type { ThemeColors } from './theme';
+import { useTheme, type ThemeColors } from './theme';
 
 const VARIANT_STYLES = StyleSheet.create({
   title: { fontSize: 22, fontWeight: '700', letterSpacing: -0.4 },

@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
-import { MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from './theme';
-import type { ThemeColors } from './theme';
-import { Touchable } from './Touchable';
-import type { TouchableProps } from './Touchable';
+import { MIN_TARGET_SIZE, RADIUS, SPACING, useTheme, type ThemeColors } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'quiet' | 'danger';
 

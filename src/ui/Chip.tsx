@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from './AppText';
 import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from './theme';
-import { Touchable } from './Touchable';
-import type { TouchableProps } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ChipProps extends Omit<TouchableProps, 'children'> {
   readonly icon?: LucideIcon;

@@ -3,8 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
-import { Button } from './Button';
-import type { ButtonProps } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { SpringIn } from './SpringIn';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
 

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useHaptics } from './haptics';
-import { SliderTrack } from './SliderTrack';
-import type { SliderTrackProps } from './SliderTrack';
+import { SliderTrack, type SliderTrackProps } from './SliderTrack';
 import { MIN_TARGET_SIZE, useTheme } from './theme';
 
 export interface SliderProps extends SliderTrackProps {

@@ -1,11 +1,9 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 
 import { parseNumber } from '../model/parseNumber';
 import { AppText } from './AppText';
-import { Slider } from './Slider';
-import type { SliderProps } from './Slider';
+import { Slider, type SliderProps } from './Slider';
 import { createThemedStyles, MIN_TARGET_SIZE, SPACING, useTheme } from './theme';
 
 export interface SliderFieldProps extends SliderProps {

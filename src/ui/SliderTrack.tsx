@@ -1,10 +1,8 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { clamp } from '../model/ranges';
-import type { NumberRange } from '../model/ranges';
+import { clamp, type NumberRange } from '../model/ranges';
 import { MIN_TARGET_SIZE, useTheme } from './theme';
 
 export interface SliderTrackProps {

@@ -1,12 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, useTheme } from './theme';
-import { Touchable } from './Touchable';
-import type { TouchableProps } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 import { useWindowClass } from './useWindowClass';
 
 export interface ToolFaceProps {

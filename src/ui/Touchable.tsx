@@ -1,6 +1,12 @@
 import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import type { PressableProps, StyleProp, View, ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { useHaptics } from './haptics';
 

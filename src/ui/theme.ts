@@ -1,6 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 const DARK_COLORS = {
   background: '#0C0B10',

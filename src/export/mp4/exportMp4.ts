@@ -1,7 +1,11 @@
 import type { VideoFrame } from '../../services/VideoEncoderService';
 import { createSliceScheduler } from '../createSliceScheduler';
-import { createStageOptions } from '../ExportJob';
-import type { Artwork, ExportContext, ExportJobResult } from '../ExportJob';
+import {
+  createStageOptions,
+  type Artwork,
+  type ExportContext,
+  type ExportJobResult,
+} from '../ExportJob';
 import { createFrameSchedule, type ExportMotion } from '../frameSchedule';
 import { withFrameRenderer } from '../withFrameRenderer';
 import { createFrameFileWriter, encodeVideoFile, type VideoMusic } from './videoFiles';

@@ -1,5 +1,4 @@
-import { Skia } from '@shopify/react-native-skia';
-import type { SkImage, SkSurface } from '@shopify/react-native-skia';
+import { Skia, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 
 import { showActiveLayer } from '../../model/layerEdits';
 import { SLICE_DURATION_MS } from '../../model/timeSlices';

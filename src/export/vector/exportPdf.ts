@@ -15,8 +15,12 @@ import {
 
 import { getTurntableHex } from '../../model/colors';
 import { DISC_RADIUS_PT } from '../../model/records';
-import { createStageOptions } from '../ExportJob';
-import type { Artwork, ExportContext, ExportJobResult } from '../ExportJob';
+import {
+  createStageOptions,
+  type Artwork,
+  type ExportContext,
+  type ExportJobResult,
+} from '../ExportJob';
 import { getCornerHex } from '../getCornerHex';
 import { writeOutputFile } from '../storageSpace';
 import { getPdfChannels } from './pdfSyntax';

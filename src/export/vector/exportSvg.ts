@@ -2,8 +2,12 @@ import { getTurntableHex } from '../../model/colors';
 import { DISC_RADIUS_PT } from '../../model/records';
 import { concatenateBytes } from '../concatenateBytes';
 import { createSliceScheduler } from '../createSliceScheduler';
-import { createStageOptions } from '../ExportJob';
-import type { Artwork, ExportContext, ExportJobResult } from '../ExportJob';
+import {
+  createStageOptions,
+  type Artwork,
+  type ExportContext,
+  type ExportJobResult,
+} from '../ExportJob';
 import { writeOutputFile } from '../storageSpace';
 import type { VectorPass } from './buildVectorScene';
 import { getPrintedDiameterMm } from './printLayout';

@@ -1,10 +1,15 @@
-import { Canvas, Picture, Skia } from '@shopify/react-native-skia';
-import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
-import { memo, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { ReactElement } from 'react';
+import { Canvas, Picture, Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { PixelRatio, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
-import type { SharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { useAppContext } from '../../store/hooks';

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../ui/Button';

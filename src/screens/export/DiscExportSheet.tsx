@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { isAnimatedFormat, isPrintFormat } from '../../store/export/exportOptions';
 import { createDiscRequest } from '../../store/export/exportRequests';

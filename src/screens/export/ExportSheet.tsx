@@ -1,7 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import Brush from 'lucide-react-native/icons/brush';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { hasVisiblePaint, isDiscEmpty } from '../../model/disc';
 import { useAppSelector, useAppStore } from '../../store/hooks';

@@ -1,6 +1,5 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { getRecordingDurationS, type Recording } from '../../export/recording/Recording';
 import { createRecordingRequest } from '../../store/export/exportRequests';

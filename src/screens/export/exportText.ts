@@ -5,8 +5,11 @@ import { GIF_SIZE_PX } from '../../export/gif/exportGif';
 import { getPrintedDiameterMm } from '../../export/vector/printLayout';
 import { VECTOR_FILE_LIMIT_MB } from '../../export/vector/vectorLimit';
 import type { RootState } from '../../store/createStore';
-import { selectAnimationPlan, selectSlitCount } from '../../store/export/exportSelectors';
-import type { AnimationPlan } from '../../store/export/exportSelectors';
+import {
+  selectAnimationPlan,
+  selectSlitCount,
+  type AnimationPlan,
+} from '../../store/export/exportSelectors';
 import type { ExportFailure } from '../../store/export/exportSlice';
 import { selectCurrentTrack } from '../../store/music/musicSelectors';
 

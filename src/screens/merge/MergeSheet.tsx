@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useMemo, useState } from 'react';
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { mergeLayers } from '../../model/layerEdits';

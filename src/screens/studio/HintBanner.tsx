@@ -1,8 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { hasVisiblePaint } from '../../model/disc';
 import { selectDisc } from '../../store/editor/editorSelectors';

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useAppContext, useAppDispatch, useAppSelector } from '../../store/hooks';

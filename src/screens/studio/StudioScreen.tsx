@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
 import { studioVisibilityChanged } from '../../store/editor/editorSlice';
 import { confirmPanel } from '../../store/editor/panelThunks';

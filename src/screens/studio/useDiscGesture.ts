@@ -1,6 +1,10 @@
 import { Platform } from 'react-native';
-import { PointerType, usePanGesture } from 'react-native-gesture-handler';
-import type { GestureTouchEvent, PanGesture } from 'react-native-gesture-handler';
+import {
+  PointerType,
+  usePanGesture,
+  type GestureTouchEvent,
+  type PanGesture,
+} from 'react-native-gesture-handler';
 
 import type { Point } from '../../model/records';
 import { useAppContext } from '../../store/hooks';

@@ -1,15 +1,12 @@
-import { getEditedBounds } from '../../model/objectEdits';
-import type { ObjectEdit } from '../../model/objectEdits';
+import { getEditedBounds, type ObjectEdit } from '../../model/objectEdits';
 import { clamp, TRANSLATION_RANGE } from '../../model/ranges';
-import { DISC_RADIUS_PT } from '../../model/records';
-import type { Point, Stroke } from '../../model/records';
+import { DISC_RADIUS_PT, type Point, type Stroke } from '../../model/records';
 import { clampScaleFactor } from '../../model/strokeCopies';
 import { getAngleDeg, getDistance, normalizeSignedAngleDeg, ORIGIN } from '../../model/transform';
 import { clampToCircle } from '../../model/viewport';
 import type { AppThunk } from '../createStore';
 import { selectSelectedStrokes } from './editorSelectors';
-import { panelChanged, viewportChanged } from './editorSlice';
-import type { LayerPanel, ObjectPanel } from './editorSlice';
+import { panelChanged, viewportChanged, type LayerPanel, type ObjectPanel } from './editorSlice';
 
 /** Closer to the pivot than this, a small movement would change the scale abruptly. */
 const MIN_RESIZE_DISTANCE_PT = 8;

@@ -1,8 +1,6 @@
 import { chooseVisiblePaintIndex } from '../../model/colors';
-import { updateLayer } from '../../model/layerEdits';
-import type { Drawing } from '../../model/layerEdits';
-import { assertWithinLimits, LIMIT_MESSAGES, LimitError } from '../../model/limits';
-import type { LimitName } from '../../model/limits';
+import { updateLayer, type Drawing } from '../../model/layerEdits';
+import { assertWithinLimits, LIMIT_MESSAGES, LimitError, type LimitName } from '../../model/limits';
 import { getStrobeStepCount } from '../../model/symmetryOrder';
 import type { AppThunk } from '../createStore';
 import { discPropertiesChanged, drawingChanged } from '../documentSlice';

@@ -1,10 +1,14 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { getActiveLayer } from '../../model/disc';
-import { reorderLayer, transformLayer, transformStroke, updateLayer } from '../../model/layerEdits';
-import type { Drawing } from '../../model/layerEdits';
-import { assertWithinLimits, LimitError } from '../../model/limits';
-import type { LimitName } from '../../model/limits';
+import {
+  reorderLayer,
+  transformLayer,
+  transformStroke,
+  updateLayer,
+  type Drawing,
+} from '../../model/layerEdits';
+import { assertWithinLimits, LimitError, type LimitName } from '../../model/limits';
 import { applyObjectEdit, getEditedBounds, getSelectedStrokes } from '../../model/objectEdits';
 import type { Disc, Layer, Stroke } from '../../model/records';
 import { createRotation, rotatePoint } from '../../model/transform';

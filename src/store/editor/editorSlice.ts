@@ -1,10 +1,8 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
-import type { PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ObjectEdit, Selection } from '../../model/objectEdits';
 import type { Point } from '../../model/records';
-import { clampViewport, FULL_VIEWPORT } from '../../model/viewport';
-import type { Viewport } from '../../model/viewport';
+import { clampViewport, FULL_VIEWPORT, type Viewport } from '../../model/viewport';
 import {
   discOpened,
   drawingChanged,

@@ -1,20 +1,18 @@
 import type { StrokeHit } from '../../model/findStrokeAt';
-import { findLayerIndex } from '../../model/layerEdits';
-import type { Drawing } from '../../model/layerEdits';
+import { findLayerIndex, type Drawing } from '../../model/layerEdits';
 import {
   deleteSelection,
   EMPTY_OBJECT_EDIT,
   findCopyOffset,
   getSelectedStrokes,
+  type Duplication,
 } from '../../model/objectEdits';
-import type { Duplication } from '../../model/objectEdits';
 import { getSymmetryTransforms } from '../../model/symmetry';
 import { composeTransforms, createRotation, ORIGIN } from '../../model/transform';
 import type { AppThunk } from '../createStore';
 import { editUndone, layerSelected } from '../documentSlice';
 import { selectActiveLayer, selectPreview } from './editorSelectors';
-import { panelChanged } from './editorSlice';
-import type { LayerPanel, ObjectPanel, ObjectTool } from './editorSlice';
+import { panelChanged, type LayerPanel, type ObjectPanel, type ObjectTool } from './editorSlice';
 import { editDrawing, reportLimit } from './editThunks';
 
 const SUGGESTED_RADIAL_COUNT = 6;

@@ -5,13 +5,11 @@ import Move from 'lucide-react-native/icons/move';
 import Radius from 'lucide-react-native/icons/radius';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { deleteLayer, duplicateLayer, findLayerIndex } from '../../../model/layerEdits';
 import { selectActiveLayer, selectDisc } from '../../../store/editor/editorSelectors';
-import { panelChanged } from '../../../store/editor/editorSlice';
-import type { LayerPanel } from '../../../store/editor/editorSlice';
+import { panelChanged, type LayerPanel } from '../../../store/editor/editorSlice';
 import { editDrawing } from '../../../store/editor/editThunks';
 import { editAfterPreview, selectNextObject } from '../../../store/editor/panelThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';

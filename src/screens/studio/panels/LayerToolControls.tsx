@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ROTATION_RANGE, TRANSLATION_RANGE } from '../../../model/ranges';
 import { selectDisc } from '../../../store/editor/editorSelectors';
-import { panelChanged } from '../../../store/editor/editorSlice';
-import type { LayerPanel } from '../../../store/editor/editorSlice';
+import { panelChanged, type LayerPanel } from '../../../store/editor/editorSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
 import { SliderField } from '../../../ui/SliderField';

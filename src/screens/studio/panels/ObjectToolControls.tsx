@@ -13,10 +13,8 @@ import {
   SCALE_RANGE,
 } from '../../../model/ranges';
 import type { Stroke } from '../../../model/records';
-import { clampScaleFactor } from '../../../model/strokeCopies';
-import type { Motion } from '../../../model/strokeCopies';
-import { panelChanged } from '../../../store/editor/editorSlice';
-import type { ObjectPanel } from '../../../store/editor/editorSlice';
+import { clampScaleFactor, type Motion } from '../../../model/strokeCopies';
+import { panelChanged, type ObjectPanel } from '../../../store/editor/editorSlice';
 import { selectNextObject } from '../../../store/editor/panelThunks';
 import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { BackHandler } from 'react-native';
 
 import { panelChanged } from '../../../store/editor/editorSlice';

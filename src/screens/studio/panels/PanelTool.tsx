@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ToolButton } from '../../../ui/ToolButton';
-import type { ToolButtonProps } from '../../../ui/ToolButton';
+import { ToolButton, type ToolButtonProps } from '../../../ui/ToolButton';
 import { useWindowClass } from '../../../ui/useWindowClass';
 
 /** A tool button sized for a panel's row, or for its grid in landscape. */

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { COPY_COUNT_RANGE } from '../../../model/ranges';
 import { selectActiveLayer } from '../../../store/editor/editorSelectors';
-import { panelChanged } from '../../../store/editor/editorSlice';
-import type { RadialPanel } from '../../../store/editor/editorSlice';
+import { panelChanged, type RadialPanel } from '../../../store/editor/editorSlice';
 import { confirmPanel } from '../../../store/editor/panelThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';

@@ -3,8 +3,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PAINT_COLORS } from '../../../model/colors';
 import { BRUSH_SIZE_RANGE } from '../../../model/ranges';
