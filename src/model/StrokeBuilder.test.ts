@@ -111,13 +111,19 @@ test('a stroke ends at its last sample, with the rotation removed', () => {
   );
 });
 
-test('an hour of drawing at 120 samples a second fits with Radial 12', () => {
-  const oneSecond = buildValues(createRestingSamples(121, 90 / 120, { x: 175 }));
+test.each([
+  { brush: 'Ink', streakSeed: null },
+  { brush: 'Fling', streakSeed: 3 },
+])(
+  'an hour of $brush at the edge, at 120 samples a second, fits with Radial 12',
+  ({ streakSeed }) => {
+    const oneMinute = buildValues(createRestingSamples(60 * 120, 90 / 120, { x: 175 }), streakSeed);
 
-  const renderedPointCount = (oneSecond.length / VALUES_PER_POINT) * 3600 * 12;
+    const renderedPointCount = (oneMinute.length / VALUES_PER_POINT) * 60 * 12;
 
-  expect(renderedPointCount).toBeLessThan(DISC_LIMITS.renderedPointCount);
-});
+    expect(renderedPointCount).toBeLessThan(DISC_LIMITS.renderedPointCount);
+  },
+);
 
 describe('Fling', () => {
   const buildRing = (speedDegPerS: number, seed = 7) =>

@@ -20,6 +20,8 @@ export interface StrokeOptions {
 
 const CURVE_TOLERANCE_PT = 0.05;
 const MIN_POINT_SPACING_PT = 0.8;
+/** Streaks take most of Fling's point budget, and they hide the coarser line. */
+const MIN_FLING_POINT_SPACING_PT = 3;
 const MIN_WIDTH_CHANGE_PT = 0.25;
 /** Keeps a chord of the outermost circle within `CURVE_TOLERANCE_PT` of it. */
 const MAX_STEP_DEG = 2.5;
@@ -140,9 +142,10 @@ export class StrokeBuilder {
 
     const stored = this.lastStoredPoint;
     const spacingPt = stored ? getDistance(stored, point) : 0;
+    const minSpacingPt = this.getRandom ? MIN_FLING_POINT_SPACING_PT : MIN_POINT_SPACING_PT;
     const isRedundant =
       stored !== null &&
-      spacingPt * this.options.zoom < MIN_POINT_SPACING_PT &&
+      spacingPt * this.options.zoom < minSpacingPt &&
       point.widthPt - stored.widthPt < MIN_WIDTH_CHANGE_PT;
     if (isRedundant) return;
     this.storePoint(point);
@@ -157,7 +160,7 @@ export class StrokeBuilder {
   private addStreakIfDue(point: StrokePoint, spacingPt: number): void {
     this.distanceToStreakPt -= spacingPt;
     if (!this.getRandom || this.distanceToStreakPt > 0) return;
-    this.distanceToStreakPt = 2 + point.widthPt * 0.4 + 10 * this.getRandom();
+    this.distanceToStreakPt = 2 + point.widthPt * 0.4 + 11 * this.getRandom();
     createStreak(point, this.lastSample.speedDegPerS, this.getRandom).forEach(
       (streakPoint, index) => appendPoint(this.values, streakPoint, index === 0),
     );
