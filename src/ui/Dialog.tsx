@@ -68,6 +68,8 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: 360,
     maxHeight: '90%',
     borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   content: { gap: SPACING.sm, padding: SPACING.xl - 4, paddingTop: SPACING.xl },

@@ -50,6 +50,11 @@ export function ExportResult({ file, isSaved }: ExportResultProps): ReactElement
           {`This device can’t make ${requestedSizePx}, so it is ${formatSquareSize(file.sizePx)}.`}
         </AppText>
       )}
+      {file.format === 'pdf' && (
+        <AppText variant="footnote" color="textMuted" isCentered>
+          Share it to a printer or to your files.
+        </AppText>
+      )}
       <View style={styles.actions}>
         {!isPrint && (
           <Button

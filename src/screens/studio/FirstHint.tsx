@@ -15,10 +15,13 @@ const SPIRAL_POINTS = Array.from({ length: 200 }, (_, index) => {
   return `${x.toFixed(2)},${y.toFixed(2)}`;
 }).join(' ');
 
-/** Shown on the empty disc until the first stroke begins. */
+/** Shown on the empty disc until the first stroke begins, unless a panel hides Auto. */
 export function FirstHint({ size }: { readonly size: number }): ReactElement | null {
   const isShown = useAppSelector(
-    (state) => selectCurrentHint(state) === 'draw' && isDiscEmpty(selectDisc(state)),
+    (state) =>
+      selectCurrentHint(state) === 'draw' &&
+      state.editor.panel === null &&
+      isDiscEmpty(selectDisc(state)),
   );
   const isAutoOn = useAppSelector((state) => selectDisc(state).isAutoOn);
   const color = useAppSelector((state) =>

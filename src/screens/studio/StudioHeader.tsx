@@ -11,7 +11,7 @@ import { HintBanner } from './HintBanner';
 import { CaptureButtons, DiscsButton, HistoryButtons, OutputButtons } from './StudioActions';
 
 export function StudioHeader(): ReactElement {
-  const { isTablet, isShort, isNarrow } = useWindowClass();
+  const { isTablet, isLandscape, isShort, isNarrow } = useWindowClass();
   const title = useAppSelector((state) => selectDisc(state).title);
   return (
     <MaxFontScale value={1.3}>
@@ -30,7 +30,7 @@ export function StudioHeader(): ReactElement {
               {title}
             </AppText>
             <DisplayBadge />
-            <HintBanner style={styles.hint} />
+            {isLandscape && <HintBanner style={styles.hint} />}
           </View>
         )}
         <HistoryButtons />
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
   tabletHeader: { height: 68, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   titleRow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flexShrink: 1 },
-  hint: { width: 220, marginHorizontal: 'auto' },
+  hint: { width: 340, marginHorizontal: 'auto' },
 });

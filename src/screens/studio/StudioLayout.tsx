@@ -33,8 +33,8 @@ function PortraitLayout(): ReactElement {
         <HiddenByPanel style={styles.fill}>
           <View style={isTablet && styles.tabletStrip}>
             <LayerStrip isVertical={false} />
-            {/* A phone's only free space is beside a single layer, where Merge is disabled. */}
-            {!isTablet && hasOneLayer && <HintBanner style={styles.stripHint} />}
+            {/* The only free space is beside a single layer, where Merge is disabled. */}
+            {hasOneLayer && <HintBanner style={styles.stripHint} />}
           </View>
           <BottomToolbar />
         </HiddenByPanel>
@@ -112,8 +112,14 @@ const useStyles = createThemedStyles((colors) => ({
   columns: { flex: 1, flexDirection: 'row' },
   shrinking: { flexShrink: 1 },
   buttonRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  tabletStrip: { paddingHorizontal: SPACING.md - 2, paddingBottom: SPACING.xs },
-  stripHint: { position: 'absolute', left: LAYER_TILE_WIDTH + 66, right: SPACING.sm, bottom: 6 },
+  tabletStrip: { marginHorizontal: SPACING.md - 2, marginBottom: SPACING.xs },
+  stripHint: {
+    position: 'absolute',
+    left: LAYER_TILE_WIDTH + 66,
+    right: SPACING.sm,
+    bottom: 6,
+    maxWidth: 360,
+  },
   tabletTools: {
     width: TABLET_SIDE_WIDTH,
     justifyContent: 'center',

@@ -50,7 +50,11 @@ export function PanelFrame({
   // Sides of equal width center the title.
   const hasEqualSides = !isLandscape && !isNarrow;
   return (
-    <SpringIn role="group" aria-label={title} style={[styles.panel, isShort && styles.shortPanel]}>
+    <SpringIn
+      role="group"
+      aria-label={title}
+      style={[styles.panel, isShort && styles.shortPanel, !tools && styles.plainPanel]}
+    >
       <MaxFontScale value={1.15}>
         <View style={styles.header}>
           {canCancel && (
@@ -118,6 +122,7 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: `0 2px 16px ${colors.shadow}`,
   },
   shortPanel: { gap: 2, paddingVertical: SPACING.xs },
+  plainPanel: { paddingBottom: SPACING.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
