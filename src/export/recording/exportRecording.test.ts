@@ -21,8 +21,6 @@ import { ReplayRenderer } from './ReplayRenderer';
 const YELLOW = '#FFC93C';
 const MIDNIGHT = '#14131B';
 const JPEG_TOLERANCE = 40;
-/** The replay composites once more before it rotates. A missing stroke differs by over 100. */
-const RESAMPLING_TOLERANCE = 8;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -78,15 +76,13 @@ test('a recording replays to the same final picture as the Studio', async () => 
   app.drawLine({ x: -140, y: 0 }, { x: 0, y: 140 });
   app.drawLine({ x: -100, y: 100 }, { x: 100, y: 100 });
   dispatch(editUndone());
+  // A quarter turn involves no resampling, so the two pictures must be identical.
+  app.studio.turntable.step(90);
   jest.advanceTimersByTime(500);
 
   const replayedPixels = await replayLastFrame(app.stopRecording());
 
-  const studioPixels = readStudioPixels(app.studio);
-  const differences = replayedPixels.map((value, index) => Math.abs(value - studioPixels[index]!));
-  expect(differences.reduce((max, difference) => Math.max(max, difference))).toBeLessThan(
-    RESAMPLING_TOLERANCE,
-  );
+  expect(Buffer.from(replayedPixels).equals(readStudioPixels(app.studio))).toBe(true);
 });
 
 test('a stroke grows in the video as it was drawn', async () => {
