@@ -21,7 +21,10 @@ module.exports = {
   preset: 'jest-expo',
   testEnvironment: '<rootDir>/test/setup/SkiaEnvironment.js',
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['<rootDir>/test/setup/mockNativeBindings.js'],
+  setupFiles: [
+    '<rootDir>/test/setup/mockNativeBindings.js',
+    '<rootDir>/test/setup/installIdleCallback.ts',
+  ],
   restoreMocks: true,
   testMatch: ['**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/(e2e|bench|ios|android|\\.cache)/'],

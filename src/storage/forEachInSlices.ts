@@ -2,7 +2,7 @@ import { yieldToEventLoop } from '../model/timeSlices';
 
 const ITEMS_PER_SLICE = 250;
 
-/** Lets input and rendering run between slices of a long list. A short list uses no timer. */
+/** Lets input and rendering run between slices of a long list. A short list never yields. */
 export async function forEachInSlices<Item>(
   items: readonly Item[],
   visitItem: (item: Item) => void,

@@ -9,6 +9,7 @@ import { loadWorkspace, saveWorkspace } from '../../src/storage/workspace';
 import { appendStroke } from '../builders/discs';
 import { buildGeometry, buildStroke } from '../builders/strokes';
 import { createFakeDatabaseService } from '../fakes/createFakeDatabaseService';
+import '../setup/installIdleCallback';
 
 async function drawUntilKilled(filePath: string, strokeIntervalMs: number) {
   const loaded = await loadWorkspace(createFakeDatabaseService(filePath));
