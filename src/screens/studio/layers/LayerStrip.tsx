@@ -1,6 +1,6 @@
 import Merge from 'lucide-react-native/icons/merge';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { LogBox, View } from 'react-native';
 import Animated, { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -41,9 +41,11 @@ function LayerList({ isVertical }: { readonly isVertical: boolean }): ReactEleme
     findLayerIndex(selectDisc(state), selectDisc(state).activeLayerId),
   );
 
+  const tileStride = (isVertical ? LAYER_TILE_HEIGHT : LAYER_TILE_WIDTH) + TILE_GAP;
+  const [visibleLength, setVisibleLength] = useState(Infinity);
+
   // Leaves the previous tile in view, so that it is clear that the list goes on.
-  const activeOffset =
-    Math.max(0, activeIndex - 1) * ((isVertical ? LAYER_TILE_HEIGHT : LAYER_TILE_WIDTH) + TILE_GAP);
+  const activeOffset = Math.max(0, activeIndex - 1) * tileStride;
   const scrollToActiveTile = (): void =>
     scrollRef.current?.scrollTo({
       [isVertical ? 'y' : 'x']: activeOffset,
@@ -57,6 +59,9 @@ function LayerList({ isVertical }: { readonly isVertical: boolean }): ReactEleme
       horizontal={!isVertical}
       showsHorizontalScrollIndicator={false}
       showsVerticalScrollIndicator={false}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setVisibleLength(isVertical ? layout.height : layout.width)
+      }
       onContentSizeChange={scrollToActiveTile}
       style={isVertical ? styles.verticalList : styles.horizontalList}
     >
@@ -67,6 +72,8 @@ function LayerList({ isVertical }: { readonly isVertical: boolean }): ReactEleme
         rowGap={TILE_GAP}
         columnGap={TILE_GAP}
         scrollableRef={scrollRef}
+        // While enabled, auto-scroll runs a callback every frame, even when nothing is dragged.
+        autoScrollEnabled={layerIds.length * tileStride - TILE_GAP > visibleLength + 1}
         autoScrollDirection={isVertical ? 'vertical' : 'horizontal'}
         autoScrollActivationOffset={40}
         overDrag={isVertical ? 'vertical' : 'horizontal'}
