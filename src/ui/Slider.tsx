@@ -2,6 +2,7 @@ import NativeSlider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { clamp } from '../model/ranges';
 import { useHaptics } from './haptics';
 import { SliderTrack, type SliderTrackProps } from './SliderTrack';
 import { MIN_TARGET_SIZE, useTheme } from './theme';
@@ -15,6 +16,9 @@ export interface SliderProps extends SliderTrackProps {
 /** With more steps than this, a haptic for each would be a buzz. */
 const MAX_HAPTIC_STEP_COUNT = 24;
 const THUMB_SIZE = 24;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** A screen reader crosses the range in at most this many swipes; the field takes exact values. */
+const MAX_ADJUST_COUNT = 72;
 
 export function Slider({ label, range, value, isTapered, onChange }: SliderProps): ReactElement {
   const { colors, isDark } = useTheme();
@@ -27,15 +31,30 @@ export function Slider({ label, range, value, isTapered, onChange }: SliderProps
       haptics.playHaptic('selection');
     onChange(nextValue);
   };
+  const adjustValue = (direction: 1 | -1): void => {
+    const stepCount = Math.ceil((range.max - range.min) / range.step / MAX_ADJUST_COUNT);
+    handleValueChange(clamp(value + direction * stepCount * range.step, range));
+  };
   return (
-    <View style={styles.container}>
+    // The native sliders ignore `aria-*`, and iOS would announce a percentage without a name.
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuemin={range.min}
+      aria-valuemax={range.max}
+      aria-valuenow={Math.round(value)}
+      aria-valuetext={String(Number(value.toFixed(2)))}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        adjustValue(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      style={styles.container}
+    >
       <SliderTrack range={range} value={value} isTapered={isTapered} />
       <NativeSlider
-        aria-label={label}
-        aria-valuemin={range.min}
-        aria-valuemax={range.max}
-        aria-valuenow={Math.round(value)}
-        aria-valuetext={String(Number(value.toFixed(2)))}
+        aria-hidden
+        importantForAccessibility="no"
         minimumValue={range.min}
         maximumValue={range.max}
         step={range.step}

@@ -12,6 +12,14 @@ export interface SliderFieldProps extends SliderProps {
   readonly unit?: string;
 }
 
+interface Draft {
+  readonly text: string;
+  /** The value before typing began. Invalid text restores it, so "25" does not leave 2 behind. */
+  readonly initialValue: number;
+  readonly value: number;
+  readonly message?: string;
+}
+
 /** The text before a control. Captions have one width, so that the controls below each other align. */
 export function FieldCaption({ children }: { readonly children: string }): ReactElement {
   const styles = useStyles();
@@ -33,16 +41,15 @@ export function SliderField({ caption, unit, ...sliderProps }: SliderFieldProps)
   const styles = useStyles();
   const { isDark } = useTheme();
   // Typed text is shown until the value is changed by other means.
-  const [draft, setDraft] = useState<{ text: string; value: number; message?: string } | null>(
-    null,
-  );
+  const [draft, setDraft] = useState<Draft | null>(null);
   const [isFocused, setIsFocused] = useState(false);
   const currentDraft = draft?.value === value ? draft : null;
 
   const handleChangeText = (text: string): void => {
-    const parsed = parseNumber(text, range);
-    setDraft({ text, value, ...parsed });
-    if ('value' in parsed) onChange(parsed.value);
+    const initialValue = currentDraft?.initialValue ?? value;
+    const nextDraft = { text, initialValue, value: initialValue, ...parseNumber(text, range) };
+    setDraft(nextDraft);
+    if (nextDraft.value !== value) onChange(nextDraft.value);
   };
   return (
     <View>

@@ -121,7 +121,8 @@ export async function launchApp(services = createFakeServices()) {
     },
     selectTab: (name: string) => pressElement(view.getByRole('tab', { name })),
     async setSlider(label: string, value: number) {
-      await fireEvent(view.getByLabelText(label), 'valueChange', value);
+      const [slider] = view.getByLabelText(label).queryAll((node) => node.type === 'RNCSlider');
+      await fireEvent(slider!, 'valueChange', value);
       await flushLayout();
     },
     /** Types into the field beside the slider named `label`. */
