@@ -32,6 +32,15 @@ test('the discs that a damaged page spares are recovered', async () => {
   expect((await loadWorkspace(database)).disc).toEqual(intactDisc);
 });
 
+test('a repair that is refused for lack of space can be repeated without loss', async () => {
+  const { database, intactDisc } = await setUpDamagedPage();
+  await expect(rebuildDatabase(database, undefined, 1000)).rejects.toThrow('disk is full');
+
+  await rebuildDatabase(database);
+
+  expect((await loadWorkspace(database)).disc).toEqual(intactDisc);
+});
+
 test('a deleted disc is recovered as deleted', async () => {
   const { database, intactDisc } = await setUpDamagedPage(5);
 

@@ -40,6 +40,27 @@ async function readIntactData(service: DatabaseService): Promise<RecoveredData> 
   }
 }
 
+/** A generous bound for a stroke's rows and index entries, without its points. */
+const STROKE_ROW_BYTE_COUNT = 600;
+const SCHEMA_BYTE_COUNT = 1_000_000;
+
+/** Running out of space after the file is archived would strand the discs not yet copied. */
+function assertEnoughSpace(discs: readonly RecoveredDisc[], availableByteCount: number): void {
+  const strokes = discs.flatMap(({ disc }) => disc.layers.flatMap((layer) => layer.strokes));
+  const geometries = [...new Set(strokes.map((stroke) => stroke.geometry))];
+  const contentByteCount = geometries.reduce(
+    (sum, { points }) => sum + points.byteLength,
+    strokes.length * STROKE_ROW_BYTE_COUNT,
+  );
+  // Each page is written to the log first and to the database afterward.
+  const requiredByteCount = SCHEMA_BYTE_COUNT + 2 * contentByteCount;
+  if (requiredByteCount > availableByteCount) {
+    throw new Error(
+      `The disk is full: rebuildDatabase needs ${requiredByteCount} bytes, and availableByteCount is ${availableByteCount}`,
+    );
+  }
+}
+
 /**
  * Archives a damaged file and replaces it with a database of everything that is still readable.
  * No connection may be open. `openState` is in memory and replaces its stored version.
@@ -48,6 +69,7 @@ async function readIntactData(service: DatabaseService): Promise<RecoveredData> 
 export async function rebuildDatabase(
   service: DatabaseService,
   openState?: { disc: Disc; preferences: Preferences },
+  availableByteCount = Infinity,
 ): Promise<number> {
   const recovered = await readIntactData(service);
   const preferences = openState?.preferences ?? recovered.preferences;
@@ -58,6 +80,7 @@ export async function rebuildDatabase(
       summary: { updatedAtMs: Date.now(), deletedAtMs: null },
     });
   }
+  assertEnoughSpace(discs, availableByteCount);
   await service.archiveFile(`damaged-${Date.now()}.sqlite`);
 
   const connection = await openDatabase(service);

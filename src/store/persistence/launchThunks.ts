@@ -74,7 +74,8 @@ export function repairDatabase(): AppThunk<Promise<void>> {
       try {
         await workspace?.connection.close();
         const openState = session.hasOpenDisc ? { disc, preferences } : undefined;
-        const discCount = await rebuildDatabase(services.database, openState);
+        const availableByteCount = (await services.files.getAvailableByteCount()) ?? Infinity;
+        const discCount = await rebuildDatabase(services.database, openState, availableByteCount);
         await dispatch(restoreState());
         dispatch(recoveryChanged({ kind: 'rebuiltFile', discCount }));
       } catch (error) {
