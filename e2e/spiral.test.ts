@@ -2,12 +2,14 @@ import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { PAINT_HEX } from '../test/driver/launchApp';
+import { getPaintHex } from '../src/model/colors';
+import { DEFAULT_SETTINGS } from '../src/model/settings';
 import { exportFile } from './support/exportFile';
 import { decodeFrames, decodeImage, findPixels, getPixel, type RgbaImage } from './support/media';
 import { launchPreview, type Preview } from './support/openPreview';
 import { waitUntil } from './support/waitUntil';
 
+const PAINT_HEX = getPaintHex(DEFAULT_SETTINGS.paintColorIndex);
 /** At 90°/s, the disc turns by 225° during the drag. */
 const DRAG_DURATION_MS = 2500;
 /** Twice the autosave interval. */
