@@ -3,7 +3,7 @@ import { discs } from './discs';
 import { display16By9, display4By3 } from './display';
 import { exporting } from './exporting';
 import { launch } from './launch';
-import { layerDrag, layers } from './layers';
+import { layerDrags, layers } from './layers';
 import { limits, objects } from './objects';
 import { player } from './player';
 import { studio } from './studio';
@@ -11,7 +11,7 @@ import { studio } from './studio';
 export const SCENARIOS: Record<string, Scenario> = {
   studio,
   layers,
-  layerDrag,
+  ...layerDrags,
   objects,
   limits,
   player,

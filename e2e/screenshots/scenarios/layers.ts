@@ -1,7 +1,7 @@
 import { DISC_LIMITS } from '../../../src/model/limits';
 import { dismissTips, fillField, openExample, pressButtons } from '../actions';
-import { DEVICES } from '../devices';
-import type { Scenario } from '../Scenario';
+import { DEVICES, emulateDevice } from '../devices';
+import type { Device, Scenario } from '../Scenario';
 
 const EXAMPLE_LAYER_COUNT = 4;
 
@@ -40,21 +40,32 @@ export const layers: Scenario = {
 
 const DRAG_ACTIVATION_DURATION_MS = 800;
 
-/** A drag does not survive a change of orientation, so it is captured on one device. */
-export const layerDrag: Scenario = {
-  devices: { phone: DEVICES.phone },
-  states: {
-    async 'studio-dragging-layer'(app) {
-      await openExample(app);
-      await dismissTips(app);
-      await app.pressButton('Layer 2');
-      await app.page.waitForTimeout(DRAG_ACTIVATION_DURATION_MS);
-      const { x, y } = (await app.getControl('Layer 1').boundingBox())!;
-      await app.sendTouches('touchStart', [{ x: x + 20, y: y + 20 }]);
-      await app.page.waitForTimeout(DRAG_ACTIVATION_DURATION_MS);
-      for (const offset of [30, 50, 70]) {
-        await app.sendTouches('touchMove', [{ x: x + offset, y: y + 20 }]);
-      }
+function createLayerDragScenario(deviceName: string, device: Device): Scenario {
+  return {
+    devices: { [deviceName]: device },
+    states: {
+      async 'studio-dragging-layer'(app) {
+        await emulateDevice(app.page, device);
+        await openExample(app);
+        await app.page.waitForTimeout(DRAG_ACTIVATION_DURATION_MS);
+        const { x, y } = (await app.getControl('Layer 1').boundingBox())!;
+        await app.sendTouches('touchStart', [{ x: x + 20, y: y + 20 }]);
+        await app.page.waitForTimeout(DRAG_ACTIVATION_DURATION_MS);
+        const isVertical = device.width > device.height;
+        for (const offset of [30, 40, 50, 60]) {
+          await app.sendTouches('touchMove', [
+            isVertical ? { x: x + 20, y: y + offset } : { x: x + offset, y: y + 20 },
+          ]);
+        }
+      },
     },
-  },
-};
+  };
+}
+
+/** A drag does not survive a change of orientation, so each device has its own scenario. */
+export const layerDrags = Object.fromEntries(
+  Object.entries(DEVICES).map(([name, device]) => [
+    `${name}LayerDrag`,
+    createLayerDragScenario(name, device),
+  ]),
+);
