@@ -53,7 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
   },
-  shortHeader: { minHeight: 48 },
+  shortHeader: { minHeight: 52 },
   tabletHeader: { minHeight: 68, paddingHorizontal: SPACING.lg },
   title: { flex: 1 },
   firstTitle: { marginLeft: SPACING.sm },

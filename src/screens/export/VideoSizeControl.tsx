@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { VIDEO_SIZES_PX } from '../../store/export/exportOptions';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -6,7 +7,11 @@ import { useExportOptions } from './useExportOptions';
 
 const SIZE_OPTIONS = VIDEO_SIZES_PX.map((value) => ({ value, label: String(value) }));
 
-export function VideoSizeControl(): ReactElement {
+export function VideoSizeControl({
+  style,
+}: {
+  readonly style?: StyleProp<ViewStyle>;
+}): ReactElement {
   const { options, changeOptions, isDisabled } = useExportOptions();
   return (
     <SegmentedControl
@@ -15,6 +20,7 @@ export function VideoSizeControl(): ReactElement {
       value={options.videoSizePx}
       onChange={(videoSizePx) => changeOptions({ videoSizePx })}
       isDisabled={isDisabled}
+      style={style}
     />
   );
 }

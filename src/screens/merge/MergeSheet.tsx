@@ -85,7 +85,11 @@ export function MergeSheet(): ReactElement {
       title="Merge"
       onClose={() => navigation.goBack()}
       preview={
-        <LayersThumbnail layers={checkedLayers} size={isShort && !isLandscape ? 128 : 200} />
+        <LayersThumbnail
+          layers={checkedLayers.length > 0 ? checkedLayers : layers}
+          isDimmed={checkedLayers.length === 0}
+          size={isShort && !isLandscape ? 128 : 200}
+        />
       }
       footer={
         <>

@@ -10,6 +10,7 @@ import { AppText } from '../../ui/AppText';
 import { SpringIn } from '../../ui/SpringIn';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useWindowClass } from '../../ui/useWindowClass';
 import { GESTURE_TIPS } from '../gestureTips';
 
 /** An ignored tip gives way to the next one. */
@@ -25,6 +26,7 @@ interface HintBannerProps {
 export function HintBanner({ isStacked, style }: HintBannerProps): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isTablet } = useWindowClass();
   const dispatch = useAppDispatch();
   const hint = useAppSelector((state) =>
     state.editor.panel === null && hasVisiblePaint(selectDisc(state))
@@ -48,7 +50,7 @@ export function HintBanner({ isStacked, style }: HintBannerProps): ReactElement 
         variant="footnote"
         aria-live="polite"
         maxFontSizeMultiplier={1.3}
-        style={styles.text}
+        style={[styles.text, isTablet && styles.tabletText]}
       >
         {GESTURE_TIPS[hint]}
       </AppText>
@@ -77,4 +79,5 @@ const useStyles = createThemedStyles((colors) => ({
   stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', paddingVertical: 6 },
   icon: { flexShrink: 0 },
   text: { flexGrow: 1, flexShrink: 1, fontSize: 12, lineHeight: 14 },
+  tabletText: { fontSize: 13, lineHeight: 17, paddingLeft: SPACING.xs },
 }));

@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
   tabletHeader: { height: 68, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   titleRow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flexShrink: 1 },
-  hint: { width: 340, marginHorizontal: 'auto' },
+  hint: { width: 360, marginHorizontal: 'auto' },
 });

@@ -83,7 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: RADIUS.control + 4,
     borderTopRightRadius: RADIUS.control + 4,
   },
-  tabletToolbar: { padding: SPACING.lg + 4, paddingBottom: SPACING.md },
+  tabletToolbar: { padding: SPACING.lg + 4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   narrowRow: { gap: SPACING.xs },
   paintRow: { gap: SPACING.lg },
