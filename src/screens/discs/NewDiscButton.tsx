@@ -1,22 +1,25 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { SPACING } from '../../ui/theme';
 import { NewDiscDialog } from './NewDiscDialog';
 
 /** For a screen's header. */
 export function NewDiscButton(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
+  // Large text leaves no room for both the title and a label.
+  const isIconOnly = useWindowDimensions().fontScale > 1.2;
+  const HeaderButton = isIconOnly ? IconButton : Button;
   return (
     <>
-      <Button
+      <HeaderButton
         label="New disc"
         icon={Plus}
         variant="primary"
         onPress={() => setIsConfirming(true)}
-        style={styles.button}
+        style={[styles.button, !isIconOnly && styles.labeledButton]}
       />
       {isConfirming && <NewDiscDialog onClose={() => setIsConfirming(false)} />}
     </>
@@ -24,5 +27,6 @@ export function NewDiscButton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: '45%', marginRight: SPACING.sm, paddingHorizontal: SPACING.lg },
+  button: { marginRight: SPACING.sm },
+  labeledButton: { paddingHorizontal: SPACING.lg },
 });

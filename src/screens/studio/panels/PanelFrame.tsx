@@ -39,6 +39,7 @@ export function PanelFrame({
       variant="heading"
       role="heading"
       numberOfLines={1}
+      adjustsFontSizeToFit
       isCentered={canCancel}
       style={styles.title}
     >
