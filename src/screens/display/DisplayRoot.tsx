@@ -4,8 +4,8 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { getPlaybackAngleDeg, selectIsPlaying } from '../../store/playback/playbackSelectors';
 import { DARK_THEME, ThemeContext } from '../../ui/theme';
-import { DiscCanvas } from '../disc/DiscCanvas';
-import { DiscStage } from '../disc/DiscStage';
+import { DiscCanvas } from '../canvas/DiscCanvas';
+import { DiscStage } from '../canvas/DiscStage';
 
 /**
  * The largest raster size. Skia multiplies a canvas's size by the pixel ratio of the device's own

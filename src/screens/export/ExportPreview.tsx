@@ -6,7 +6,7 @@ import { getShownAngleDeg, type ExportMotion } from '../../export/frameSchedule'
 import { selectIsExporting } from '../../store/export/exportSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
-import { DiscCanvas } from '../disc/DiscCanvas';
+import { DiscCanvas } from '../canvas/DiscCanvas';
 import { PrintPreview } from './PrintPreview';
 import { usePreviewSize } from './usePreviewSize';
 

@@ -13,7 +13,7 @@ import { DISC_RADIUS_PT } from '../../model/records';
 import { selectSlitCount } from '../../store/export/exportSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { useTheme } from '../../ui/theme';
-import { DiscCanvas } from '../disc/DiscCanvas';
+import { DiscCanvas } from '../canvas/DiscCanvas';
 
 // Wider than in print, so that the cut line can be told from the disc at this size.
 const CUT_LINE_GAP_PT = 7;

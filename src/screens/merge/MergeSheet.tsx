@@ -13,7 +13,7 @@ import { Sheet } from '../../ui/Sheet';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useWindowClass } from '../../ui/useWindowClass';
-import { LayersThumbnail } from '../disc/LayersThumbnail';
+import { LayersThumbnail } from '../canvas/LayersThumbnail';
 import { useAppNavigation } from '../navigation';
 
 interface LayerRowProps {

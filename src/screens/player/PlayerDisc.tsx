@@ -7,8 +7,8 @@ import { useAppSelector, useAppStore } from '../../store/hooks';
 import { getPlaybackAngleDeg, selectStrobeStepCount } from '../../store/playback/playbackSelectors';
 import { SPACING } from '../../ui/theme';
 import { useWindowClass } from '../../ui/useWindowClass';
-import { DiscCanvas } from '../disc/DiscCanvas';
-import { DiscStage } from '../disc/DiscStage';
+import { DiscCanvas } from '../canvas/DiscCanvas';
+import { DiscStage } from '../canvas/DiscStage';
 
 const GLOW_COLOR = 'rgba(255, 138, 61, 0.42)';
 

@@ -6,7 +6,7 @@ import { PAINT_RADIUS_FRACTION } from '../../model/viewport';
 import { stepOneSector } from '../../store/editor/editThunks';
 import { selectNextObject } from '../../store/editor/panelThunks';
 import { useAppContext, useAppDispatch, useAppSelector } from '../../store/hooks';
-import { DiscCanvas } from '../disc/DiscCanvas';
+import { DiscCanvas } from '../canvas/DiscCanvas';
 import { FirstHint } from './FirstHint';
 import { useDiscGesture } from './useDiscGesture';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../ui/theme';
 import { useWindowClass } from '../../ui/useWindowClass';
-import { DiscStage } from '../disc/DiscStage';
+import { DiscStage } from '../canvas/DiscStage';
 import { SaveFailureNotice } from '../launch/SaveFailureNotice';
 import { StageControls } from './StageControls';
 import { StudioDisc } from './StudioDisc';

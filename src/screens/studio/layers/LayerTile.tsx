@@ -14,7 +14,7 @@ import { AppText } from '../../../ui/AppText';
 import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useWindowClass } from '../../../ui/useWindowClass';
-import { LayersThumbnail } from '../../disc/LayersThumbnail';
+import { LayersThumbnail } from '../../canvas/LayersThumbnail';
 
 export const LAYER_TILE_WIDTH = 2 * MIN_TARGET_SIZE;
 export const LAYER_TILE_HEIGHT = 48;
